@@ -1,0 +1,5 @@
+export * from './domain';
+export * from './limits';
+export * from './relayContract';
+export * from './scoring';
+export * from './text';
