@@ -69,6 +69,19 @@ export const liveRequestSchema = z.object({
 });
 export type LiveRequest = z.infer<typeof liveRequestSchema>;
 
+export const liveTurnRequestSchema = liveRequestSchema.refine(
+  ({ transcript }) => transcript.at(-1)?.speaker === 'user',
+  {
+    path: ['transcript'],
+    error: 'expected the last turn to be a user turn',
+  },
+);
+
+export const liveDebriefRequestSchema = liveRequestSchema.refine(
+  ({ transcript }) => transcript.some((turn) => turn.speaker === 'user'),
+  { path: ['transcript'], error: 'expected at least one user turn' },
+);
+
 export const liveTurnResponseSchema = z.object({
   line: textSchema.refine(
     (line) => countWords(line) <= MAX_COUNTERPART_LINE_WORDS,
@@ -118,4 +131,9 @@ export function createLiveDebriefResponseSchema(transcript: readonly TranscriptT
       });
     }
   });
+}
+
+/** Names the first invalid field and its constraint. Zod's messages never quote the value, so the result can be logged. */
+export function formatSchemaError({ issues: [issue] }: z.ZodError): string {
+  return `${issue?.path.join('.') || 'body'}: ${issue?.message}`;
 }
