@@ -103,7 +103,7 @@ const turnReviewSchema = z.object({
 });
 export type TurnReview = z.infer<typeof turnReviewSchema>;
 
-const debriefContentSchema = z.object({
+export const debriefContentSchema = z.object({
   overall: scoreSchema,
   phaseScores: z.object(mapPhases(() => scoreSchema)),
   peoplePleasing: scoreSchema,

@@ -1,4 +1,4 @@
-import type { Difficulty } from '@forthright/core';
+import type { Difficulty, Tactic } from '@forthright/core';
 
 export const CATEGORIES = ['feedback', 'boundary', 'sayingNo', 'accountability'] as const;
 export type Category = (typeof CATEGORIES)[number];
@@ -20,6 +20,8 @@ export interface Scenario {
   scriptId?: string;
   scenarioBrief?: string;
   facts?: string[];
+  /** The tactics that the script trains, most frequent first. */
+  tactics?: Tactic[];
   /** Sent to the relay, and never displayed: the user learns it by listening. */
   hiddenConcern?: string;
 }

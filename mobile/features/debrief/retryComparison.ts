@@ -1,0 +1,29 @@
+import { isSameLine } from '@forthright/core';
+
+import type { AttemptDetail, Turn } from '@/types/attempt';
+
+export interface Exchange {
+  userTurn: Turn;
+  /** Undefined when the attempt ended before the counterpart answered. */
+  reaction: Turn | undefined;
+}
+
+export interface RetryComparison {
+  before: Exchange;
+  after: Exchange;
+}
+
+/** Compares the first new user turn that differs from the parent's or, when none differs, the first new one. */
+export function findRetryComparison(parentTurns: readonly Turn[], retry: AttemptDetail): RetryComparison | undefined {
+  const newTurns = retry.turns.slice(retry.attempt.branchFromTurnIndex ?? 0);
+  const comparisons = newTurns.flatMap((turn) => {
+    const parentTurn = parentTurns[turn.index];
+    if (turn.speaker !== 'user' || !parentTurn) return [];
+    return {
+      before: { userTurn: parentTurn, reaction: parentTurns[turn.index + 1] },
+      after: { userTurn: turn, reaction: retry.turns[turn.index + 1] },
+    };
+  });
+  const firstChange = comparisons.find(({ before, after }) => !isSameLine(before.userTurn.text, after.userTurn.text));
+  return firstChange ?? comparisons[0];
+}
