@@ -1,0 +1,44 @@
+import { formatDuration } from 'date-fns/formatDuration';
+
+import type { StoreOffer, StorePricingPhase } from '@/modules/store-billing';
+import type { Offer, PlanId } from '@/types/subscription';
+
+import { PRODUCT_IDS } from './storeProducts';
+
+export interface SelectedOffer {
+  offer: Offer;
+  offerToken: string | null;
+}
+
+const ISO_PERIOD_PATTERN = /^P(?=\d)(?:(\d+)Y)?(?:(\d+)M)?(?:(\d+)W)?(?:(\d+)D)?$/;
+
+/** Selects the plan's free trial if the user is eligible for one, and otherwise its regular price. */
+export function selectOffer(storeOffers: StoreOffer[], planId: PlanId): SelectedOffer | null {
+  const candidates = storeOffers
+    .filter(({ productId }) => productId === PRODUCT_IDS[planId])
+    .flatMap((storeOffer) => parseStoreOffer(storeOffer, planId) ?? []);
+  return candidates.find(({ offer }) => offer.trialText !== null) ?? candidates[0] ?? null;
+}
+
+/** Returns null for an offer with a discounted phase, whose terms an Offer cannot state. */
+function parseStoreOffer({ pricingPhases, offerToken }: StoreOffer, planId: PlanId): SelectedOffer | null {
+  const recurringPhase = pricingPhases.at(-1);
+  const introductoryPhases = pricingPhases.slice(0, -1);
+  if (!recurringPhase || introductoryPhases.some((phase) => !phase.isFree)) return null;
+
+  const [trialPhase] = introductoryPhases;
+  return {
+    offer: { planId, priceText: recurringPhase.priceText, trialText: trialPhase ? formatTrialText(trialPhase) : null },
+    offerToken: offerToken ?? null,
+  };
+}
+
+function formatTrialText({ period, periodCount }: StorePricingPhase): string {
+  const match = ISO_PERIOD_PATTERN.exec(period);
+  if (!match) throw new Error(`Trial period "${period}" is not an ISO 8601 duration`);
+
+  const [years = 0, months = 0, weeks = 0, days = 0] = match
+    .slice(1)
+    .map((digits = '0') => Number(digits) * periodCount);
+  return `${formatDuration({ years, months, days: weeks * 7 + days })} free`;
+}
