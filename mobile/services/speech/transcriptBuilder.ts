@@ -1,0 +1,39 @@
+import type { ExpoSpeechRecognitionResultEvent } from 'expo-speech-recognition';
+
+export interface TranscriptBuilder {
+  addResult(event: ExpoSpeechRecognitionResultEvent): void;
+  getText(): string;
+}
+
+/** A result covers one segment, the speech between two pauses. The builder joins the segments of a recording. */
+export function createTranscriptBuilder({ isIos }: { isIos: boolean }): TranscriptBuilder {
+  const earlierSegments: string[] = [];
+  let lastSegment = '';
+  let isLastSegmentComplete = false;
+
+  return {
+    addResult({ isFinal, results: [result] }) {
+      const text = result?.transcript.trim();
+      if (!result || !text) return;
+
+      // After a pause, some iOS versions start a new segment and others repeat the last one with the new words.
+      const repeatsLastSegment = isIos && isContinuation(text, lastSegment);
+      if (isLastSegmentComplete && !repeatsLastSegment) earlierSegments.push(lastSegment);
+      lastSegment = text;
+      // Below iOS 18 a pause does not set isFinal, but the confidence is 0 until the segment is complete.
+      isLastSegmentComplete = isFinal || (isIos && result.confidence > 0);
+    },
+    getText: () => [...earlierSegments, lastSegment].join(' '),
+  };
+}
+
+/** Compares the first word and the word count only, because a repeated segment can have revised words. */
+function isContinuation(text: string, segment: string): boolean {
+  const words = splitWords(text);
+  const segmentWords = splitWords(segment);
+  return words[0] === segmentWords[0] && words.length >= segmentWords.length;
+}
+
+function splitWords(text: string): string[] {
+  return text.toLowerCase().match(/\w+/g) ?? [];
+}
