@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { resolvePhase } from './phases';
 import { computeReaction, type Conversation } from './resistance';
-import { truncateLine } from './truncateLine';
+import { truncateLine } from '../sentences';
 
 /** A model generates the fields in this order, so it commits to the tag and the tactic before it words the line. */
 export const turnOutputSchema = z.object({

@@ -15,6 +15,7 @@ import { z } from 'zod';
 
 import { AGREEMENT_LEVEL, computeResistanceLevel, type Conversation } from '../conversation/resistance';
 import { HttpError } from '../HttpError';
+import { getFirstSentence } from '../sentences';
 
 export const MAX_REVIEW_COUNT = 5;
 
@@ -71,7 +72,7 @@ function buildTurnReviews(userTurns: readonly TaggedUserTurn[], reviews: readonl
   }));
 }
 
-/** A user can concede or escalate in any phase. The other outcomes require a user turn in the agreement phase. */
+/** A user can concede or escalate in any phase. The other outcomes require that the agreement phase was reached. */
 function resolveOutcome(conversation: Conversation, outcome: DebriefOutput['outcome']): Outcome | undefined {
   if (outcome === 'conceded' || outcome === 'escalated') return outcome;
   if (outcome === 'none' || !conversation.transcript.some((turn) => turn.phase === 'agreement')) return undefined;
@@ -99,7 +100,7 @@ export function buildDebriefResponse({ difficulty, transcript }: Conversation, o
     suggestedLine: keyReview.suggestedLine,
     phaseNotes: output.phaseNotes,
     outcome: resolveOutcome({ difficulty, transcript: userTurns }, output.outcome),
-    counterpartConclusion: output.counterpartConclusion || undefined,
+    counterpartConclusion: getFirstSentence(output.counterpartConclusion) || undefined,
     turnReviews: buildTurnReviews(userTurns, reviews),
     ...computeLiveScores(userTurns),
   };

@@ -1,7 +1,13 @@
 import { MAX_COUNTERPART_LINE_WORDS } from '@forthright/core';
 
-/** Matches up to the last sentence end, with any closing quote. The period of a title such as "Dr." is not one. */
-const COMPLETE_SENTENCES_PATTERN = /^.*(?<!\b(?:Mr|Mrs|Ms|Dr))[.!?…]["'”’)]*(?= |$)/;
+/** Closing punctuation with any closing quote. The period of a title or of "a.m." does not end a sentence. */
+const SENTENCE_END_PATTERN = /(?<!\b(?:Mr|Mrs|Ms|Dr|[ap]\.m))[.!?…]["'”’)]*(?=\s|$)/;
+const FIRST_SENTENCE_PATTERN = new RegExp(`^.*?${SENTENCE_END_PATTERN.source}(?=\\s+\\p{Lu})`, 'u');
+const COMPLETE_SENTENCES_PATTERN = new RegExp(`^.*${SENTENCE_END_PATTERN.source}`);
+
+export function getFirstSentence(text: string): string {
+  return FIRST_SENTENCE_PATTERN.exec(text)?.[0] ?? text;
+}
 
 /** Collapses whitespace, and cuts a line that exceeds the word limit at its last sentence end within the limit. */
 export function truncateLine(line: string): string {
