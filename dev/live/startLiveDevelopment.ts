@@ -1,0 +1,31 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+
+import { createDevelopmentRelay, getReachableUrl } from './developmentRelay';
+import { loadConfig } from '../../relay/src/config';
+import { exitWithError, startServer } from '../../relay/src/lifecycle';
+
+async function startLiveDevelopment(): Promise<void> {
+  const config = loadConfig();
+  const relay = createDevelopmentRelay(config);
+  const listenUrl = await startServer(relay, config);
+
+  const appProcess = spawn('npm', ['run', 'dev', '--', ...process.argv.slice(2)], {
+    stdio: 'inherit',
+    env: {
+      EXPO_PUBLIC_DEV_RELAY_URL: getReachableUrl(listenUrl, config.HOST),
+      EXPO_PUBLIC_MODEL_PROVIDER_NAME: new URL(config.MODEL_BASE_URL).hostname,
+      ...process.env,
+      // The bundler has no use for the relay's secrets.
+      MODEL_API_KEY: undefined,
+      REDIS_URL: undefined,
+    },
+  });
+  relay.server.on('close', () => appProcess.kill());
+
+  const [exitCode] = await once(appProcess, 'exit');
+  await relay.close();
+  process.exitCode = exitCode ?? 0;
+}
+
+startLiveDevelopment().catch(exitWithError);
