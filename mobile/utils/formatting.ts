@@ -20,3 +20,12 @@ export function getInitials(name: string): string {
   const initials = name.split(/\s+/).flatMap((word) => word.match(/[\p{L}\p{N}]/u) ?? []);
   return initials.slice(0, 2).join('').toUpperCase();
 }
+
+export function formatQuote(text: string): string {
+  return `“${text}”`;
+}
+
+/** Joins the labels that are present. */
+export function joinLabels(labels: readonly (string | false | undefined)[], separator = ', '): string {
+  return labels.filter(Boolean).join(separator);
+}
