@@ -1,10 +1,15 @@
-import type { StoreBillingModule, StoreError, StorePurchase, StoreResponse } from '@/modules/store-billing';
-import { FREE_ENTITLEMENT, PLAN_IDS, type Entitlement, type Offer, type PlanId } from '@/types/subscription';
+import type { StoreBillingModule, StoreError, StoreOffer, StorePurchase, StoreResponse } from '@/modules/store-billing';
+import { PLAN_IDS, type Entitlement, type Offer, type PlanId } from '@/types/subscription';
+import { rejectAfterTimeout } from '@/utils/rejectAfterTimeout';
 
 import type { Billing, PurchaseResult } from './Billing';
 import { getResultForStoreError, PURCHASE_ERROR_MESSAGES } from './purchaseErrors';
 import { selectOffer } from './storeOffers';
-import { findPlanId, PRODUCT_IDS } from './storeProducts';
+import { PRODUCT_IDS } from './storeProducts';
+import { deriveEntitlement, derivePurchaseResult, getUnacknowledgedTokens } from './storePurchases';
+
+/** Play Billing's connection can stall without a callback. Requests that wait for the user have no timeout. */
+export const STORE_READ_TIMEOUT_MS = 20_000;
 
 class StoreRequestError extends Error {
   constructor(readonly storeError: StoreError) {
@@ -18,43 +23,46 @@ export function createStoreBilling(storeModule: StoreBillingModule): Billing {
    * acknowledgement must not withhold Pro, and the next read retries it.
    */
   function acknowledgePurchases(purchases: StorePurchase[]): void {
-    for (const { purchaseToken, isAcknowledged } of filterProPurchases(purchases, 'purchased')) {
-      if (purchaseToken && !isAcknowledged) storeModule.acknowledgePurchase?.(purchaseToken).catch(() => undefined);
+    for (const purchaseToken of getUnacknowledgedTokens(purchases)) {
+      storeModule.acknowledgePurchase?.(purchaseToken).catch(() => undefined);
     }
   }
 
   async function readPurchases(): Promise<StorePurchase[]> {
-    const purchases = unwrapResponse(await storeModule.getPurchases());
+    const purchases = unwrapResponse(await rejectAfterTimeout(storeModule.getPurchases(), STORE_READ_TIMEOUT_MS));
     acknowledgePurchases(purchases);
     return purchases;
   }
 
+  async function readOffers(productIds: string[]): Promise<StoreOffer[]> {
+    return unwrapResponse(await rejectAfterTimeout(storeModule.getOffers(productIds), STORE_READ_TIMEOUT_MS));
+  }
+
   async function getOffers(): Promise<Offer[]> {
     const productIds = Object.values(PRODUCT_IDS);
-    const storeOffers = unwrapResponse(await storeModule.getOffers(productIds));
+    const storeOffers = await readOffers(productIds);
     const offers = PLAN_IDS.flatMap((planId) => selectOffer(storeOffers, planId)?.offer ?? []);
     if (offers.length === 0) throw new Error(`The store returned no offer for productIds ${productIds.join(', ')}`);
     return offers;
   }
 
   async function getEntitlement(): Promise<Entitlement> {
-    const [activePurchase] = filterProPurchases(await readPurchases(), 'purchased');
-    return activePurchase ? createProEntitlement(activePurchase) : FREE_ENTITLEMENT;
+    return deriveEntitlement(await readPurchases());
   }
 
   async function runPurchaseFlow(planId: PlanId): Promise<PurchaseResult> {
     // Google Play treats the two plans as unrelated products, and would bill a subscriber for both.
-    const existingResult = getResultForPurchases(await readPurchases());
+    const existingResult = derivePurchaseResult(await readPurchases());
     if (existingResult) return existingResult;
 
     // Play Billing can reject stale product details, so the offer is queried again.
     const productId = PRODUCT_IDS[planId];
-    const selectedOffer = selectOffer(unwrapResponse(await storeModule.getOffers([productId])), planId);
+    const selectedOffer = selectOffer(await readOffers([productId]), planId);
     if (!selectedOffer) return { error: PURCHASE_ERROR_MESSAGES.productUnavailable };
 
     const purchases = unwrapResponse(await storeModule.purchase(productId, selectedOffer.offerToken));
     acknowledgePurchases(purchases);
-    return getResultForPurchases(purchases) ?? { error: PURCHASE_ERROR_MESSAGES.unverified };
+    return derivePurchaseResult(purchases) ?? { error: PURCHASE_ERROR_MESSAGES.unverified };
   }
 
   async function purchase(planId: PlanId): Promise<PurchaseResult> {
@@ -90,23 +98,4 @@ export function createStoreBilling(storeModule: StoreBillingModule): Billing {
 function unwrapResponse<Value>(response: StoreResponse<Value>): Value {
   if ('error' in response) throw new StoreRequestError(response.error);
   return response.value;
-}
-
-function filterProPurchases(purchases: StorePurchase[], state: StorePurchase['state']): StorePurchase[] {
-  return purchases.filter((purchase) => purchase.state === state && findPlanId(purchase.productId) !== null);
-}
-
-function getResultForPurchases(purchases: StorePurchase[]): 'success' | 'pending' | null {
-  if (filterProPurchases(purchases, 'purchased').length > 0) return 'success';
-  if (filterProPurchases(purchases, 'pending').length > 0) return 'pending';
-  return null;
-}
-
-function createProEntitlement({ productId, isFreeTrial, expirationTimeMs }: StorePurchase): Entitlement {
-  return {
-    isPro: true,
-    plan: findPlanId(productId),
-    inTrial: isFreeTrial ?? false,
-    expiresAt: expirationTimeMs === undefined ? null : new Date(expirationTimeMs).toISOString(),
-  };
 }

@@ -1,3 +1,4 @@
+import { daysInWeek } from 'date-fns/constants';
 import { formatDuration } from 'date-fns/formatDuration';
 
 import type { StoreOffer, StorePricingPhase } from '@/modules/store-billing';
@@ -20,25 +21,26 @@ export function selectOffer(storeOffers: StoreOffer[], planId: PlanId): Selected
   return candidates.find(({ offer }) => offer.trialText !== null) ?? candidates[0] ?? null;
 }
 
-/** Returns null for an offer with a discounted phase, whose terms an Offer cannot state. */
+/** Returns null for terms that an Offer cannot state: a discounted phase, or a trial of unknown length. */
 function parseStoreOffer({ pricingPhases, offerToken }: StoreOffer, planId: PlanId): SelectedOffer | null {
   const recurringPhase = pricingPhases.at(-1);
   const introductoryPhases = pricingPhases.slice(0, -1);
   if (!recurringPhase || introductoryPhases.some((phase) => !phase.isFree)) return null;
 
   const [trialPhase] = introductoryPhases;
-  return {
-    offer: { planId, priceText: recurringPhase.priceText, trialText: trialPhase ? formatTrialText(trialPhase) : null },
-    offerToken: offerToken ?? null,
-  };
+  const trialText = trialPhase ? formatTrialText(trialPhase) : null;
+  if (trialPhase && !trialText) return null;
+
+  return { offer: { planId, priceText: recurringPhase.priceText, trialText }, offerToken: offerToken ?? null };
 }
 
-function formatTrialText({ period, periodCount }: StorePricingPhase): string {
+/** Weeks become days, because the stores report the same trial as either P1W or P7D. */
+function formatTrialText({ period, periodCount }: StorePricingPhase): string | null {
   const match = ISO_PERIOD_PATTERN.exec(period);
-  if (!match) throw new Error(`Trial period "${period}" is not an ISO 8601 duration`);
+  if (!match) return null;
 
   const [years = 0, months = 0, weeks = 0, days = 0] = match
     .slice(1)
-    .map((digits = '0') => Number(digits) * periodCount);
-  return `${formatDuration({ years, months, days: weeks * 7 + days })} free`;
+    .map((digits = '0') => Number(digits) * Math.max(periodCount, 1));
+  return `${formatDuration({ years, months, days: weeks * daysInWeek + days })} free`;
 }
