@@ -17,6 +17,8 @@ export interface Recording extends SpeechSession {
 
 /** The longest wait for the `end` event after a stop, an abort or an error. iOS omits it when setup throws. */
 export const END_EVENT_TIMEOUT_MS = 3000;
+/** The longest wait for the first word. In continuous mode the library has no silence timeout of its own. */
+export const NO_SPEECH_TIMEOUT_MS = 15_000;
 
 const RECOGNITION_OPTIONS: ExpoSpeechRecognitionOptions = {
   requiresOnDeviceRecognition: true,
@@ -48,6 +50,7 @@ export function startRecording(
     resolveOutcome = resolve;
   });
 
+  const noSpeechTimer = setTimeout(() => requestEnd('stop'), NO_SPEECH_TIMEOUT_MS);
   const subscriptions = [
     speechModule.addListener('audiostart', handleAudioStart),
     speechModule.addListener('result', handleResult),
@@ -64,7 +67,9 @@ export function startRecording(
     if (!hasAudioStarted) return;
     const previousText = transcript.getText();
     transcript.addResult(event);
-    if (transcript.getText() !== previousText) onTranscript(transcript.getText());
+    if (transcript.getText() === previousText) return;
+    clearTimeout(noSpeechTimer);
+    onTranscript(transcript.getText());
   }
 
   function handleError({ error }: ExpoSpeechRecognitionErrorEvent): void {
@@ -83,6 +88,7 @@ export function startRecording(
 
   function requestEnd(command: 'stop' | 'abort'): void {
     if (hasEnded) return;
+    clearTimeout(noSpeechTimer);
     endCommand = command;
     // On iOS a command sent before `audiostart` can overtake start(), which would leave the microphone on.
     if (hasAudioStarted) speechModule[command]();
@@ -98,6 +104,7 @@ export function startRecording(
 
   function finishRecording(): void {
     hasEnded = true;
+    clearTimeout(noSpeechTimer);
     clearTimeout(endTimer);
     subscriptions.forEach((subscription) => subscription.remove());
     if (isIos) deactivateAudioSession(speechModule);

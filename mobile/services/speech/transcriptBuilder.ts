@@ -17,7 +17,7 @@ export function createTranscriptBuilder({ isIos }: { isIos: boolean }): Transcri
       if (!result || !text) return;
 
       // After a pause, some iOS versions start a new segment and others repeat the last one with the new words.
-      const repeatsLastSegment = isIos && isContinuation(text, lastSegment);
+      const repeatsLastSegment = isIos && startsWithSegment(text, lastSegment);
       if (isLastSegmentComplete && !repeatsLastSegment) earlierSegments.push(lastSegment);
       lastSegment = text;
       // Below iOS 18 a pause does not set isFinal, but the confidence is 0 until the segment is complete.
@@ -27,11 +27,12 @@ export function createTranscriptBuilder({ isIos }: { isIos: boolean }): Transcri
   };
 }
 
-/** Compares the first word and the word count only, because a repeated segment can have revised words. */
-function isContinuation(text: string, segment: string): boolean {
+/** A majority of the words is enough, because the recognizer can revise words when it repeats `segment`. */
+function startsWithSegment(text: string, segment: string): boolean {
   const words = splitWords(text);
   const segmentWords = splitWords(segment);
-  return words[0] === segmentWords[0] && words.length >= segmentWords.length;
+  const matchCount = segmentWords.filter((word, index) => word === words[index]).length;
+  return words.length >= segmentWords.length && matchCount > segmentWords.length / 2;
 }
 
 function splitWords(text: string): string[] {
