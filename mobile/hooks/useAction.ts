@@ -1,0 +1,41 @@
+import { useRef, useState } from 'react';
+
+import { showNotice } from '@/store/noticeStore';
+
+const SAVE_FAILED_MESSAGE = "Couldn't save that. Check your phone's free space and try again.";
+
+export interface Action<Parameters extends unknown[] = []> {
+  run(...parameters: Parameters): void;
+  isPending: boolean;
+}
+
+/** Logs `error` and displays `userMessage`. */
+export function reportFailure(error: unknown, userMessage = SAVE_FAILED_MESSAGE): void {
+  console.error(error);
+  showNotice(userMessage, 'danger');
+}
+
+/** Wraps the handler of a tap. A call made while another is pending is ignored, and a rejection displays a notice. */
+export function useAction<Parameters extends unknown[]>(
+  handler: (...parameters: Parameters) => Promise<unknown>,
+  failureMessage?: string,
+): Action<Parameters> {
+  // The second tap of a double tap can arrive before the next render, so the guard is a ref.
+  const isRunning = useRef(false);
+  const [isPending, setIsPending] = useState(false);
+
+  async function runHandler(parameters: Parameters): Promise<void> {
+    if (isRunning.current) return;
+    isRunning.current = true;
+    setIsPending(true);
+    try {
+      await handler(...parameters);
+    } catch (error) {
+      reportFailure(error, failureMessage);
+    }
+    isRunning.current = false;
+    setIsPending(false);
+  }
+
+  return { run: (...parameters) => void runHandler(parameters), isPending };
+}
