@@ -1,4 +1,4 @@
-import type { Difficulty } from '@forthright/core';
+import { DIFFICULTIES, type Difficulty } from '@forthright/core';
 
 import type { Category } from '@/types/scenario';
 
@@ -10,3 +10,7 @@ export const CATEGORY_LABELS: Record<Category, string> = {
 };
 
 export const DIFFICULTY_LABELS: Record<Difficulty, string> = { 1: 'Mild', 2: 'Firm', 3: 'Tough' };
+
+export function describeDifficulty(difficulty: Difficulty): string {
+  return `Difficulty ${difficulty} of ${DIFFICULTIES.length}`;
+}

@@ -1,0 +1,45 @@
+// uuid requires crypto.getRandomValues when it is first called.
+import 'react-native-get-random-values';
+
+import { registerRootComponent } from 'expo';
+import { openDatabaseAsync } from 'expo-sqlite';
+import type { ReactElement } from 'react';
+
+import { App } from '@/app/App';
+import type { AppServices } from '@/services/AppServices';
+import { DATABASE_FILE_NAME } from '@/services/database/SqlConnection';
+import { createRelayClient } from '@/services/relay/createRelayClient';
+
+import { createFakeServices } from './fakes/fakeServices';
+import { DevMenu } from './menu/DevMenu';
+
+const fakeServices = createFakeServices({
+  openSqlConnection: () => openDatabaseAsync(DATABASE_FILE_NAME),
+  billingMode: 'free',
+  relayLatencyMs: 900,
+  wordIntervalMs: 160,
+});
+
+// `npm run dev:live` sets both variables.
+const relayUrl = process.env.EXPO_PUBLIC_DEV_RELAY_URL;
+const modelProviderName = process.env.EXPO_PUBLIC_MODEL_PROVIDER_NAME;
+
+const services: AppServices =
+  relayUrl && modelProviderName
+    ? {
+        ...fakeServices,
+        relayClient: createRelayClient({ baseUrl: relayUrl }),
+        buildConfig: { relayUrl, modelProviderName },
+      }
+    : fakeServices;
+
+function DevelopmentRoot(): ReactElement {
+  return (
+    <>
+      <App services={services} />
+      <DevMenu services={fakeServices} />
+    </>
+  );
+}
+
+registerRootComponent(DevelopmentRoot);
