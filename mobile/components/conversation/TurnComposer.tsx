@@ -45,6 +45,7 @@ export function TurnComposer({
       <ThemedTextInput
         aria-label="Your line"
         multiline
+        numberOfLines={text === '' ? 1 : undefined}
         value={text}
         placeholder={isRecording ? 'Listening…' : placeholder}
         onChangeText={onChangeText}

@@ -6,8 +6,8 @@ import { Defs, Ellipse, RadialGradient, Stop, Svg } from 'react-native-svg';
 import { useTheme } from '@/hooks/useTheme';
 
 const HIGHLIGHTS = [
-  { cx: '100%', cy: '8%', rx: '75%', ry: '30%' },
-  { cx: '0%', cy: '62%', rx: '65%', ry: '26%' },
+  { cx: '100%', cy: '30%', rx: '75%', ry: '26%' },
+  { cx: '0%', cy: '70%', rx: '65%', ry: '24%' },
   { cx: '90%', cy: '102%', rx: '60%', ry: '18%' },
 ];
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
@@ -28,7 +28,7 @@ export function SheetModal(): ReactElement | null {
       aria-label={sheet.title}
       isVisible={isVisible}
       onBackButtonPress={hideSheet}
-      onBackdropPress={hideSheet}
+      customBackdrop={<Pressable aria-hidden tabIndex={-1} onPress={hideSheet} style={styles.backdrop} />}
       onModalHide={removeSheet}
       animationIn={isMotionReduced ? 'fadeIn' : 'fadeInUp'}
       animationOut={isMotionReduced ? 'fadeOut' : 'fadeOutDown'}
@@ -60,6 +60,7 @@ export function SheetModal(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
+  backdrop: { flex: 1, backgroundColor: 'black' },
   modal: { justifyContent: 'flex-end', margin: 0, paddingHorizontal: SPACING.sm },
   sheet: { flexShrink: 1, overflow: 'hidden', borderRadius: RADII.sheet },
   header: {

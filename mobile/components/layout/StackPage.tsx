@@ -12,6 +12,7 @@ import { SPACING } from '@/theme';
 import { BlurScope, BlurSurface } from './BlurSurface';
 import { GradientBackground } from './GradientBackground';
 import { HEADER_HEIGHT, HeaderCapsule } from './HeaderCapsule';
+import { TopEdgeFade } from './TopEdgeFade';
 
 /** Keeps the hint under a focused field above the keyboard. */
 const FIELD_KEYBOARD_OFFSET = 64;
@@ -50,6 +51,7 @@ export function StackPage({
   const content = <View style={[styles.content, padding]}>{children}</View>;
   const bars = (
     <>
+      <TopEdgeFade coveredHeight={top} />
       <HeaderCapsule
         leadingButton={
           <RoundButton

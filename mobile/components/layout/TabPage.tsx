@@ -7,6 +7,7 @@ import { useBarInsets } from '@/hooks/useBarInsets';
 import { MAX_BAR_FONT_SCALE, MIN_TARGET_SIZE, SPACING, TAB_BAR_HEIGHT } from '@/theme';
 
 import { BlurScope, BlurSurface } from './BlurSurface';
+import { TopEdgeFade } from './TopEdgeFade';
 
 const COMPACT_TITLE_SCROLL_OFFSET = 48;
 
@@ -43,17 +44,22 @@ export function TabPage({ title, subtitle, children }: TabPageProps): ReactEleme
       </ThemedText>
     </View>
   );
-  const compactTitle = (
-    <SpringEntrance aria-hidden initialOffsetY={-SPACING.md} style={[styles.compactTitle, { top }]}>
-      <BlurSurface style={styles.compactTitleSurface}>
-        <ThemedText variant="headline" isCentered>
-          {title}
-        </ThemedText>
-      </BlurSurface>
-    </SpringEntrance>
+  const bars = (
+    <>
+      <TopEdgeFade coveredHeight={top} />
+      {isScrolled && (
+        <SpringEntrance aria-hidden initialOffsetY={-SPACING.md} style={[styles.compactTitle, { top }]}>
+          <BlurSurface style={styles.compactTitleSurface}>
+            <ThemedText variant="headline" isCentered>
+              {title}
+            </ThemedText>
+          </BlurSurface>
+        </SpringEntrance>
+      )}
+    </>
   );
 
-  return <BlurScope bars={isScrolled && compactTitle}>{children(scrollProps, heading)}</BlurScope>;
+  return <BlurScope bars={bars}>{children(scrollProps, heading)}</BlurScope>;
 }
 
 const styles = StyleSheet.create({

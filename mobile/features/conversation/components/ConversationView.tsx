@@ -7,6 +7,7 @@ import { PHASE_INDICATOR_HEIGHT, PhaseIndicator } from '@/components/conversatio
 import { BlurScope } from '@/components/layout/BlurSurface';
 import { GradientBackground } from '@/components/layout/GradientBackground';
 import { HEADER_HEIGHT } from '@/components/layout/HeaderCapsule';
+import { TopEdgeFade } from '@/components/layout/TopEdgeFade';
 import { CapsuleButton } from '@/components/ui/CapsuleButton';
 import { InlineMessage } from '@/components/ui/InlineMessage';
 import { useSettings } from '@/features/settings/hooks/useSettings';
@@ -54,6 +55,7 @@ export function ConversationView({ detail }: { detail: AttemptDetail }): ReactEl
 
   const bars = (
     <>
+      <TopEdgeFade coveredHeight={isKeyboardOpen ? top : headerBottom} />
       <ConversationHeader detail={detail} isCounterpartTyping={isCounterpartTyping} />
       {!isKeyboardOpen && (
         <PhaseIndicator
