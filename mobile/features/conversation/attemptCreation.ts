@@ -1,3 +1,4 @@
+import { findScenario } from '@/features/scenarios/scenarioQueries';
 import { loadScript } from '@/features/scenarios/scriptCatalog';
 import { assertRunAllowed } from '@/features/subscription/access';
 import { insertAttempt, type NewAttempt } from '@/services/database/attemptRepository';
@@ -46,6 +47,10 @@ export function planRetryAttempt(parent: DebriefedAttemptDetail, branchFromTurnI
 
 /** Returns the id of the new attempt, or rejects with AccessDeniedError. */
 export async function createAttempt(connection: SqlConnection, plan: AttemptPlan, now: Date): Promise<string> {
+  // attempts.scenario_id has no foreign key that would reject a deleted custom scenario.
+  if (!(await findScenario(connection, plan.scenario.id))) {
+    throw new Error(`scenarioId "${plan.scenario.id}" does not refer to a scenario`);
+  }
   await assertRunAllowed(connection, plan.scenario, { mode: plan.mode, countsTowardQuota: false }, now);
   const attemptId = await insertAttempt(connection, { ...plan, scenarioId: plan.scenario.id }, now);
   for (const [index, turn] of plan.initialTurns.entries()) {

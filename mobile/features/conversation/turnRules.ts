@@ -6,7 +6,7 @@ import {
   type Phase,
 } from '@forthright/core';
 
-import type { AttemptDetail, TurnContent } from '@/types/attempt';
+import type { AttemptDetail, Turn, TurnContent } from '@/types/attempt';
 
 export function getCurrentPhase(turns: readonly TurnContent[]): Phase {
   return turns.at(-1)?.phase ?? 'opening';
@@ -40,8 +40,17 @@ export function validateUserText(text: string): string | null {
 }
 
 /** Turns that a retry copied from its parent are not new. */
-export function hasNewUserTurn({ attempt, turns }: AttemptDetail): boolean {
-  return turns.slice(attempt.branchFromTurnIndex ?? 0).some((turn) => turn.speaker === 'user');
+export function getNewUserTurns({ attempt, turns }: AttemptDetail): Turn[] {
+  return turns.slice(attempt.branchFromTurnIndex ?? 0).filter((turn) => turn.speaker === 'user');
+}
+
+export function hasNewUserTurn(detail: AttemptDetail): boolean {
+  return getNewUserTurns(detail).length > 0;
+}
+
+/** Only the latest new user turn of an attempt in progress can change its tag. */
+export function canRetagTurn(detail: AttemptDetail, turnIndex: number): boolean {
+  return detail.attempt.status === 'inProgress' && getNewUserTurns(detail).at(-1)?.index === turnIndex;
 }
 
 export function isTurnCapReached(turns: readonly TurnContent[]): boolean {

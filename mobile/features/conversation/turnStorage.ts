@@ -8,7 +8,7 @@ import { deleteTurnsAfter, insertTurn, updateChoiceTag } from '@/services/databa
 import type { AttemptDetail, Turn } from '@/types/attempt';
 
 import type { CounterpartReply } from './Counterpart';
-import { canUserSpeak, createUserTurn, hasNewUserTurn, isAwaitingReply } from './turnRules';
+import { canRetagTurn, canUserSpeak, createUserTurn, hasNewUserTurn, isAwaitingReply } from './turnRules';
 
 type TurnKey = Pick<Turn, 'attemptId' | 'index'>;
 
@@ -63,6 +63,9 @@ export async function storeCounterpartReply(
 
 /** Changes the tag of the user turn at `key` and deletes its reply, so that the turn awaits a new one. */
 export async function retagUserTurn(connection: SqlConnection, key: TurnKey, choiceTag: ChoiceTag): Promise<void> {
+  const detail = await findAttemptDetail(connection, key.attemptId);
+  if (!detail || !canRetagTurn(detail, key.index)) return;
+
   await updateChoiceTag(connection, key.attemptId, key.index, choiceTag);
   await deleteTurnsAfter(connection, key.attemptId, key.index);
 }

@@ -1,4 +1,4 @@
-import type { Phase, Tactic } from '@forthright/core';
+import { isSameLine, type Phase, type Tactic } from '@forthright/core';
 
 import type { DebriefedAttemptDetail, Turn } from '@/types/attempt';
 
@@ -44,6 +44,10 @@ function selectFirstAnswerPerTactic(lines: readonly PreparedLine[]): PreparedLin
   return [...answerByTactic.values()];
 }
 
+function removeRepeatedLines(lines: readonly PreparedLine[]): PreparedLine[] {
+  return lines.filter((line) => lines.find(({ text }) => isSameLine(text, line.text)) === line);
+}
+
 /** No line appears twice: a phase's first line stays in the phase's section, and a later one can move to the pushback. */
 export function buildPrepCard(detail: DebriefedAttemptDetail): PrepCard {
   const lines = getPreparedLines(detail);
@@ -54,7 +58,9 @@ export function buildPrepCard(detail: DebriefedAttemptDetail): PrepCard {
   const answers = selectFirstAnswerPerTactic(lines.filter((line) => !firstLines.includes(line)));
 
   const createEntries = (phaseLines: PreparedLine[]): PrepCardEntry[] =>
-    phaseLines.filter((line) => !answers.includes(line)).map(({ text }) => ({ text }));
+    removeRepeatedLines(phaseLines)
+      .filter((line) => !answers.includes(line))
+      .map(({ text }) => ({ text }));
 
   const sections: PrepCardSection[] = [
     { title: 'My opening', entries: createEntries(openingLines) },

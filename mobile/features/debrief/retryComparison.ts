@@ -1,5 +1,6 @@
 import { isSameLine } from '@forthright/core';
 
+import { getNewUserTurns } from '@/features/conversation/turnRules';
 import type { AttemptDetail, Turn } from '@/types/attempt';
 
 export interface Exchange {
@@ -15,10 +16,9 @@ export interface RetryComparison {
 
 /** Compares the first new user turn that differs from the parent's or, when none differs, the first new one. */
 export function findRetryComparison(parentTurns: readonly Turn[], retry: AttemptDetail): RetryComparison | undefined {
-  const newTurns = retry.turns.slice(retry.attempt.branchFromTurnIndex ?? 0);
-  const comparisons = newTurns.flatMap((turn) => {
+  const comparisons = getNewUserTurns(retry).flatMap((turn) => {
     const parentTurn = parentTurns[turn.index];
-    if (turn.speaker !== 'user' || !parentTurn) return [];
+    if (!parentTurn) return [];
     return {
       before: { userTurn: parentTurn, reaction: parentTurns[turn.index + 1] },
       after: { userTurn: turn, reaction: retry.turns[turn.index + 1] },

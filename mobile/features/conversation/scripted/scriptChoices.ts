@@ -6,13 +6,13 @@ import type { AttemptDetail } from '@/types/attempt';
 import type { ScriptChoice, ScriptNode } from '@/types/script';
 
 import { classifyUserTurn } from '../classifier';
-import { isAwaitingReply } from '../turnRules';
+import { canRetagTurn, isAwaitingReply } from '../turnRules';
 import { getChoice, traceScriptPath, type ScriptStep } from './scriptGraph';
 
 export interface ScriptPosition {
   /** The node of the last stored counterpart turn. */
   node: ScriptNode;
-  /** The latest user turn, when it is in the user's own words and not an authored choice. */
+  /** The latest user turn, when it is in the user's own words and its tag can still change. */
   latestTypedStep: ScriptStep | null;
 }
 
@@ -23,14 +23,20 @@ export interface ChoiceMatch {
   confidentChoice: ScriptChoice | undefined;
 }
 
+function isTypedStep(step: ScriptStep): boolean {
+  return !isSameLine(step.text, step.choice.text);
+}
+
 /** Returns null for a live attempt. */
-export function findScriptPosition({ attempt, scenario, turns }: AttemptDetail): ScriptPosition | null {
+export function findScriptPosition(detail: AttemptDetail): ScriptPosition | null {
+  const { attempt, scenario, turns } = detail;
   if (attempt.mode !== 'scripted') return null;
   const { steps, currentNode } = traceScriptPath(loadScript(scenario.scriptId), turns);
   const latestStep = steps.at(-1);
   return {
     node: latestStep && isAwaitingReply(turns) ? latestStep.node : currentNode,
-    latestTypedStep: latestStep && !isSameLine(latestStep.text, latestStep.choice.text) ? latestStep : null,
+    latestTypedStep:
+      latestStep && isTypedStep(latestStep) && canRetagTurn(detail, latestStep.turnIndex) ? latestStep : null,
   };
 }
 
