@@ -3,6 +3,7 @@ import { v4 as createUuid } from 'uuid';
 import type { Attempt } from '@/types/attempt';
 
 import type { SqlConnection } from './SqlConnection';
+import { requestVacuum } from './vacuum';
 
 export type NewAttempt = Pick<
   Attempt,
@@ -84,6 +85,7 @@ export async function abandonAttempt(connection: SqlConnection, id: string): Pro
     "UPDATE attempts SET status = 'abandoned', draft = '', parent_attempt_id = NULL, parent_scores = NULL WHERE id = ?",
     [id],
   );
+  await requestVacuum(connection);
 }
 
 /** Deletes the abandoned rows that were never counted, or were counted before `weekStart`. */
@@ -96,4 +98,5 @@ export async function purgeAbandonedAttempts(connection: SqlConnection, weekStar
 
 export async function deleteAllAttempts(connection: SqlConnection): Promise<void> {
   await connection.runAsync('DELETE FROM attempts', []);
+  await requestVacuum(connection);
 }

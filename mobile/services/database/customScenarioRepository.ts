@@ -3,6 +3,7 @@ import { v4 as createUuid } from 'uuid';
 import type { CustomScenarioFields, Scenario } from '@/types/scenario';
 
 import type { SqlConnection, SqlValue } from './SqlConnection';
+import { requestVacuum } from './vacuum';
 
 type CustomScenarioRow = CustomScenarioFields & Pick<Scenario, 'id' | 'createdAt' | 'updatedAt'>;
 
@@ -66,8 +67,10 @@ export async function deleteCustomScenario(connection: SqlConnection, id: string
   await connection.runAsync('DELETE FROM custom_scenarios WHERE id = ?', [id]);
   // Only Pro can start a custom scenario, so none of these attempts counts toward the quota.
   await connection.runAsync('DELETE FROM attempts WHERE scenario_id = ?', [id]);
+  await requestVacuum(connection);
 }
 
 export async function deleteAllCustomScenarios(connection: SqlConnection): Promise<void> {
   await connection.runAsync('DELETE FROM custom_scenarios', []);
+  await requestVacuum(connection);
 }

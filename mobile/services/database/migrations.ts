@@ -48,7 +48,8 @@ export const MIGRATIONS: readonly string[] = [
     counts_toward_quota INTEGER GENERATED ALWAYS AS (quota_counted_at IS NOT NULL),
     draft TEXT NOT NULL DEFAULT ''
   );
-  CREATE INDEX attempts_by_scenario ON attempts (scenario_id, sequence_number, status);
+  CREATE INDEX attempts_by_scenario ON attempts (scenario_id);
+  CREATE INDEX attempts_by_scenario_and_status ON attempts (scenario_id, status);
   CREATE INDEX attempts_by_status ON attempts (status);
   CREATE INDEX attempts_by_parent ON attempts (parent_attempt_id);
   CREATE INDEX attempts_by_quota_counted_at ON attempts (quota_counted_at);
@@ -85,5 +86,8 @@ export const MIGRATIONS: readonly string[] = [
     turn_reviews TEXT NOT NULL
   );
   CREATE INDEX debriefs_by_scenario ON debriefs (scenario_id, overall);
+
+  -- Holds one row between a deletion and the VACUUM that follows it.
+  CREATE TABLE vacuum_request (id INTEGER PRIMARY KEY CHECK (id = 1));
   `,
 ];
