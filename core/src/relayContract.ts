@@ -31,15 +31,17 @@ export const TERMS_PAGE_PATH = '/terms';
 const MAX_TEXT_CODE_POINTS = 1000;
 const MAX_FACT_COUNT = 5;
 
+/** A string has no more code points than UTF-16 code units, so most texts need no counting. */
+function isWithinLimit(text: string, maxCodePoints: number): boolean {
+  return text.length <= maxCodePoints || countCodePoints(text) <= maxCodePoints;
+}
+
 function createTextSchema(maxCodePoints: number): z.ZodString {
   return z
     .string()
     .trim()
     .min(1)
-    .refine(
-      (text) => text.length <= maxCodePoints || countCodePoints(text) <= maxCodePoints,
-      `expected at most ${maxCodePoints} code points`,
-    );
+    .refine((text) => isWithinLimit(text, maxCodePoints), `expected at most ${maxCodePoints} code points`);
 }
 
 const textSchema = createTextSchema(MAX_TEXT_CODE_POINTS);
@@ -50,7 +52,7 @@ const turnIndexSchema = z.int().min(0);
 
 const transcriptTurnSchema = z
   .object({ speaker: z.enum(SPEAKERS), text: textSchema, phase: phaseSchema, choiceTag: choiceTagSchema.optional() })
-  .refine((turn) => turn.speaker !== 'user' || countCodePoints(turn.text) <= MAX_USER_TURN_CODE_POINTS, {
+  .refine((turn) => turn.speaker !== 'user' || isWithinLimit(turn.text, MAX_USER_TURN_CODE_POINTS), {
     path: ['text'],
     error: `expected at most ${MAX_USER_TURN_CODE_POINTS} code points in a user turn`,
   });

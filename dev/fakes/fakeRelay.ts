@@ -8,6 +8,7 @@ import {
 } from '@forthright/core';
 import { AxiosError, type AxiosAdapter, type AxiosResponse } from 'axios';
 
+import { planTurn } from '../../relay/src/conversation/turnPlan';
 import { buildTurnResponse } from '../../relay/src/conversation/turnResponse';
 import { buildDebriefResponse } from '../../relay/src/debrief/debriefResponse';
 import { createCannedDebriefOutput } from '../modelServer/cannedDebrief';
@@ -45,7 +46,7 @@ function createResponse({ path, body }: FakeRelayRequest, mode: FakeRelayMode): 
   const isTurn = path === LIVE_TURN_PATH;
   const { data: request, error } = (isTurn ? liveTurnRequestSchema : liveDebriefRequestSchema).safeParse(body);
   if (error) return { status: 400, data: { message: formatSchemaError(error) } };
-  if (isTurn) return { status: 200, data: buildTurnResponse(request, createCannedTurnOutput(request)) };
+  if (isTurn) return { status: 200, data: buildTurnResponse(planTurn(request), createCannedTurnOutput(request)) };
 
   const debrief = buildDebriefResponse(request, createCannedDebriefOutput(request));
   return { status: 200, data: mode === 'invalidScore' ? { ...debrief, overall: INVALID_SCORE } : debrief };

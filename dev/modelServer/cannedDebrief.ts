@@ -1,7 +1,8 @@
 import { findKeyTurn, isSameLine, type ChoiceTag, type Phase, type TaggedTurn } from '@forthright/core';
 
 import { getChoiceTag } from './cannedTurn';
-import { computeReaction, type ClosingOutcome, type Conversation } from '../../relay/src/conversation/resistance';
+import type { ClosingOutcome, Conversation } from '../../relay/src/conversation/resistance';
+import { getPermittedOutcome, planTurn } from '../../relay/src/conversation/turnPlan';
 import type { DebriefOutput, ReviewOutput } from '../../relay/src/debrief/debriefResponse';
 
 const EXPLANATIONS: Record<ChoiceTag, string> = {
@@ -65,7 +66,7 @@ export function createCannedDebriefOutput({ difficulty, transcript }: Conversati
   const lastTurn = userTurns.at(-1);
   if (!keyTurn || !lastTurn) throw new Error('transcript has no user turn');
 
-  const outcome = computeReaction({ difficulty, transcript: userTurns }, lastTurn.choiceTag).permittedOutcome ?? 'none';
+  const outcome = getPermittedOutcome(planTurn({ difficulty, transcript: userTurns }), lastTurn.choiceTag) ?? 'none';
   return {
     tags: userTurns.map(({ index, choiceTag }) => ({ turnIndex: index, choiceTag })),
     keyTurn,

@@ -17,7 +17,8 @@ function createCannedJudgeOutput({ transcript }: Conversation): JudgeOutput {
 
 function createCannedOutput(requestBody: string): object {
   const { messages } = JSON.parse(requestBody);
-  const { scenario, transcript }: PromptData = JSON.parse(messages[1].content);
+  const { scenario, transcript: rows }: PromptData = JSON.parse(messages[1].content);
+  const transcript = rows.map(([, speaker, phase, text, choiceTag]) => ({ speaker, phase, text, choiceTag }));
   const conversation = { difficulty: scenario.difficulty, transcript };
   switch (messages[0].content) {
     case TURN_TASK.systemPrompt:

@@ -4,7 +4,8 @@ import { classifyUserTurn } from '@/features/conversation/classifier';
 
 import { CANNED_LINES, CLOSING_LINES, type CannedLine, type CannedLines } from './cannedLines';
 import { getPhaseProgress } from '../../relay/src/conversation/phases';
-import { computeReaction, type Conversation } from '../../relay/src/conversation/resistance';
+import type { Conversation } from '../../relay/src/conversation/resistance';
+import { getPermittedOutcome, planTurn } from '../../relay/src/conversation/turnPlan';
 import type { TurnOutput } from '../../relay/src/conversation/turnResponse';
 
 const USER_TURNS_PER_PHASE = 2;
@@ -29,7 +30,7 @@ export function createCannedTurnOutput(conversation: Conversation): TurnOutput {
   const choiceTag = getChoiceTag(lastTurn);
   const { currentPhase, nextPhase, userTurnCount } = getPhaseProgress(transcript);
   const phase = userTurnCount >= USER_TURNS_PER_PHASE ? nextPhase : currentPhase;
-  const { permittedOutcome } = computeReaction(conversation, choiceTag);
+  const permittedOutcome = getPermittedOutcome(planTurn(conversation), choiceTag);
   if (permittedOutcome) return { choiceTag, tactic: 'none', line: CLOSING_LINES[permittedOutcome], phase, isEnd: true };
   return { choiceTag, ...findLeastRecentLine(CANNED_LINES[currentPhase][choiceTag], transcript), phase, isEnd: false };
 }

@@ -7,6 +7,7 @@ import { z } from 'zod';
 import { parseJson } from './parsing';
 
 const ENV_FILE_PATH = path.join(__dirname, '..', '.env');
+const URL_CREDENTIALS_PATTERN = /^\w+:\/\/[^/]*@/;
 
 const limitSchema = z.coerce.number().int().positive();
 
@@ -14,7 +15,8 @@ const requestOverridesSchema = z
   .string()
   .transform(parseJson)
   .pipe(z.record(z.string(), z.unknown(), 'expected a JSON object'))
-  .refine((overrides) => !('messages' in overrides), 'expected no "messages" field');
+  .refine((overrides) => !('messages' in overrides), 'expected no "messages" field')
+  .refine((overrides) => !overrides.stream, 'expected "stream" to be absent or false');
 
 const trustedProxiesSchema = z
   .string()
@@ -24,7 +26,8 @@ const trustedProxiesSchema = z
 const environmentSchema = z.object({
   MODEL_BASE_URL: z
     .url({ protocol: /^https?$/, error: 'expected an http or https URL' })
-    .refine((url) => !url.includes('/chat/completions'), 'expected the URL to end before /chat/completions'),
+    .refine((url) => !url.includes('/chat/completions'), 'expected the URL to end before /chat/completions')
+    .refine((url) => !URL_CREDENTIALS_PATTERN.test(url), 'expected no credentials in the URL; use MODEL_API_KEY'),
   MODEL_NAME: z.string('expected the name of a model'),
   MODEL_API_KEY: z
     .string()

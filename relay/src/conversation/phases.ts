@@ -1,7 +1,5 @@
 import { PHASES, type Phase, type TranscriptTurn } from '@forthright/core';
 
-import { getUserTurns } from './resistance';
-
 /** Agreement requires the last phase, so a model that never advances the phase must not block it. */
 const MAX_USER_TURNS_PER_PHASE = 4;
 
@@ -12,18 +10,26 @@ export interface PhaseProgress {
   userTurnCount: number;
 }
 
+/** In conversation order. */
+export type AllowedPhases = [Phase] | [Phase, Phase];
+
 export function getPhaseProgress(transcript: readonly TranscriptTurn[]): PhaseProgress {
   const currentPhase = transcript.at(-1)?.phase ?? 'opening';
   return {
     currentPhase,
     nextPhase: PHASES[PHASES.indexOf(currentPhase) + 1] ?? currentPhase,
-    userTurnCount: getUserTurns(transcript).filter((turn) => turn.phase === currentPhase).length,
+    userTurnCount: transcript.filter((turn) => turn.speaker === 'user' && turn.phase === currentPhase).length,
   };
 }
 
-/** Returns the phase of the reply. It never goes backward and never skips a phase. */
-export function resolvePhase(transcript: readonly TranscriptTurn[], proposedPhase: Phase): Phase {
+/** Returns the phases that the reply can have. A conversation never goes backward and never skips a phase. */
+export function getAllowedPhases(transcript: readonly TranscriptTurn[]): AllowedPhases {
   const { currentPhase, nextPhase, userTurnCount } = getPhaseProgress(transcript);
-  const isAdvanceProposed = PHASES.indexOf(proposedPhase) > PHASES.indexOf(currentPhase);
-  return isAdvanceProposed || userTurnCount >= MAX_USER_TURNS_PER_PHASE ? nextPhase : currentPhase;
+  const hasChoice = currentPhase !== nextPhase && userTurnCount < MAX_USER_TURNS_PER_PHASE;
+  return hasChoice ? [currentPhase, nextPhase] : [nextPhase];
+}
+
+/** Returns the allowed phase that is nearest to `proposedPhase`. */
+export function resolvePhase([firstPhase, lastPhase = firstPhase]: AllowedPhases, proposedPhase: Phase): Phase {
+  return PHASES.indexOf(proposedPhase) > PHASES.indexOf(firstPhase) ? lastPhase : firstPhase;
 }

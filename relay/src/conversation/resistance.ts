@@ -1,10 +1,11 @@
-import type { ChoiceTag, Difficulty, LiveRequest, Outcome, Phase, TranscriptTurn } from '@forthright/core';
+import type { ChoiceTag, Difficulty, LiveRequest, Outcome, Phase } from '@forthright/core';
 
 /** The fields of a request from which the counterpart's state is derived. */
 export type Conversation = Pick<LiveRequest, 'difficulty' | 'transcript'>;
 
-/** What the counterpart is permitted to do in reply to the last user turn. */
+/** What the counterpart is permitted to do if the last user turn has the tag `choiceTag`. */
 export interface Reaction {
+  choiceTag: ChoiceTag;
   resistanceLevel: number;
   canRevealConcern: boolean;
   /** The outcome with which the reply can close the conversation, or null when the conversation must continue. */
@@ -34,57 +35,66 @@ const OUTCOME_BY_TAG: Record<ChoiceTag, ClosingOutcome> = {
 /** A conversation can close without agreement only when all three minimums are met. */
 const FAILURE_MINIMUMS = { userTurnCount: 8, failedAgreementTurnCount: 2, resistanceLevel: 3 };
 
-export function getUserTurns(transcript: readonly TranscriptTurn[]): TranscriptTurn[] {
-  return transcript.filter((turn) => turn.speaker === 'user');
+export interface CounterpartState {
+  difficulty: Difficulty;
+  /** The number of pushbacks that the user has yet to answer clearly. */
+  resistanceLevel: number;
+  userTurnCount: number;
+  /** Clear turns from the listening phase on, since the last blaming turn. */
+  listeningTurnCount: number;
+  /** Turns in the agreement phase that were not clear. */
+  failedAgreementTurnCount: number;
 }
 
-/** Returns the number of pushbacks that the user has yet to answer clearly. A turn without a tag changes nothing. */
-export function computeResistanceLevel({ difficulty = DEFAULT_DIFFICULTY, transcript }: Conversation): number {
-  const initialLevel = INITIAL_LEVEL_BY_DIFFICULTY[difficulty];
-  const maxLevel = initialLevel + MAX_LEVEL_INCREASE;
-  let level = initialLevel;
-  for (const { choiceTag, phase } of getUserTurns(transcript)) {
-    if (choiceTag === undefined) continue;
-    level = Math.min(maxLevel, Math.max(MIN_LEVEL_BY_PHASE[phase], level + LEVEL_CHANGE_BY_TAG[choiceTag]));
-  }
-  return level;
-}
-
-/** Counts clear turns from the listening phase on. A blaming turn resets the count. */
-function countListeningTurns(userTurns: readonly TranscriptTurn[]): number {
-  let count = 0;
-  for (const { choiceTag, phase } of userTurns) {
-    if (choiceTag === 'blaming') count = 0;
-    if (choiceTag === 'clear' && (phase === 'listening' || phase === 'agreement')) count += 1;
-  }
-  return count;
-}
-
-function hasConversationFailed(userTurns: readonly TranscriptTurn[], resistanceLevel: number): boolean {
-  const failedAgreementTurns = userTurns.filter(
-    ({ phase, choiceTag }) => phase === 'agreement' && choiceTag !== undefined && choiceTag !== 'clear',
-  );
-  return (
-    userTurns.length >= FAILURE_MINIMUMS.userTurnCount &&
-    failedAgreementTurns.length >= FAILURE_MINIMUMS.failedAgreementTurnCount &&
-    resistanceLevel >= FAILURE_MINIMUMS.resistanceLevel
-  );
-}
-
-/** Returns the counterpart's reaction for the case that the last user turn has the tag `choiceTag`. */
-export function computeReaction(
-  { difficulty = DEFAULT_DIFFICULTY, transcript }: Conversation,
-  choiceTag: ChoiceTag,
-): Reaction {
-  const userTurns = getUserTurns(transcript).map((turn, index, turns) =>
-    index === turns.length - 1 ? { ...turn, choiceTag } : turn,
-  );
-  const resistanceLevel = computeResistanceLevel({ difficulty, transcript: userTurns });
-  const isClear = choiceTag === 'clear';
-  const canEnd = isClear ? resistanceLevel === AGREEMENT_LEVEL : hasConversationFailed(userTurns, resistanceLevel);
+function applyUserTurn(state: CounterpartState, phase: Phase, choiceTag: ChoiceTag): CounterpartState {
+  const maxLevel = INITIAL_LEVEL_BY_DIFFICULTY[state.difficulty] + MAX_LEVEL_INCREASE;
+  const changedLevel = state.resistanceLevel + LEVEL_CHANGE_BY_TAG[choiceTag];
+  const isListening = choiceTag === 'clear' && (phase === 'listening' || phase === 'agreement');
+  const isFailedAgreement = choiceTag !== 'clear' && phase === 'agreement';
   return {
-    resistanceLevel,
-    canRevealConcern: isClear && countListeningTurns(userTurns) >= LISTENING_TURN_COUNT_BY_DIFFICULTY[difficulty],
+    difficulty: state.difficulty,
+    resistanceLevel: Math.min(maxLevel, Math.max(MIN_LEVEL_BY_PHASE[phase], changedLevel)),
+    userTurnCount: state.userTurnCount + 1,
+    listeningTurnCount: choiceTag === 'blaming' ? 0 : state.listeningTurnCount + Number(isListening),
+    failedAgreementTurnCount: state.failedAgreementTurnCount + Number(isFailedAgreement),
+  };
+}
+
+/** A user turn without a tag changes nothing. */
+export function computeCounterpartState({
+  difficulty = DEFAULT_DIFFICULTY,
+  transcript,
+}: Conversation): CounterpartState {
+  let state: CounterpartState = {
+    difficulty,
+    resistanceLevel: INITIAL_LEVEL_BY_DIFFICULTY[difficulty],
+    userTurnCount: 0,
+    listeningTurnCount: 0,
+    failedAgreementTurnCount: 0,
+  };
+  for (const { speaker, phase, choiceTag } of transcript) {
+    if (speaker === 'user' && choiceTag) state = applyUserTurn(state, phase, choiceTag);
+  }
+  return state;
+}
+
+function hasConversationFailed(state: CounterpartState): boolean {
+  return (
+    state.userTurnCount >= FAILURE_MINIMUMS.userTurnCount &&
+    state.failedAgreementTurnCount >= FAILURE_MINIMUMS.failedAgreementTurnCount &&
+    state.resistanceLevel >= FAILURE_MINIMUMS.resistanceLevel
+  );
+}
+
+/** Returns the reaction to one more user turn, which has `phase` and `choiceTag`. */
+export function computeReaction(previousState: CounterpartState, phase: Phase, choiceTag: ChoiceTag): Reaction {
+  const state = applyUserTurn(previousState, phase, choiceTag);
+  const isClear = choiceTag === 'clear';
+  const canEnd = isClear ? state.resistanceLevel === AGREEMENT_LEVEL : hasConversationFailed(state);
+  return {
+    choiceTag,
+    resistanceLevel: state.resistanceLevel,
+    canRevealConcern: isClear && state.listeningTurnCount >= LISTENING_TURN_COUNT_BY_DIFFICULTY[state.difficulty],
     permittedOutcome: canEnd ? OUTCOME_BY_TAG[choiceTag] : null,
   };
 }

@@ -2,7 +2,7 @@ import { CHOICE_TAGS, PHASES, TACTICS, type LiveTurnResponse } from '@forthright
 import { z } from 'zod';
 
 import { resolvePhase } from './phases';
-import { computeReaction, type Conversation } from './resistance';
+import { getPermittedOutcome, type TurnPlan } from './turnPlan';
 import { truncateLine } from '../sentences';
 
 /** A model generates the fields in this order, so it commits to the tag and the tactic before it words the line. */
@@ -17,13 +17,13 @@ export const turnOutputSchema = z.object({
 export type TurnOutput = z.infer<typeof turnOutputSchema>;
 
 /** Applies the rules that the model cannot override: the word limit, the phase order and the earliest end. */
-export function buildTurnResponse(conversation: Conversation, output: TurnOutput): LiveTurnResponse {
-  const choiceTag = conversation.transcript.at(-1)?.choiceTag ?? output.choiceTag;
+export function buildTurnResponse(plan: TurnPlan, output: TurnOutput): LiveTurnResponse {
+  const choiceTag = plan.storedTag ?? output.choiceTag;
   return {
     line: truncateLine(output.line),
-    phase: resolvePhase(conversation.transcript, output.phase),
+    phase: resolvePhase(plan.allowedPhases, output.phase),
     choiceTag,
     tactic: output.tactic === 'none' ? undefined : output.tactic,
-    isEnd: output.isEnd && computeReaction(conversation, choiceTag).permittedOutcome !== null,
+    isEnd: output.isEnd && getPermittedOutcome(plan, choiceTag) !== null,
   };
 }

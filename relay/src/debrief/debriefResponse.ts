@@ -13,7 +13,7 @@ import {
 } from '@forthright/core';
 import { z } from 'zod';
 
-import { AGREEMENT_LEVEL, computeResistanceLevel, type Conversation } from '../conversation/resistance';
+import { AGREEMENT_LEVEL, computeCounterpartState, type Conversation } from '../conversation/resistance';
 import { HttpError } from '../HttpError';
 import { getFirstSentence } from '../sentences';
 
@@ -76,7 +76,8 @@ function buildTurnReviews(userTurns: readonly TaggedUserTurn[], reviews: readonl
 function resolveOutcome(conversation: Conversation, outcome: DebriefOutput['outcome']): Outcome | undefined {
   if (outcome === 'conceded' || outcome === 'escalated') return outcome;
   if (outcome === 'none' || !conversation.transcript.some((turn) => turn.phase === 'agreement')) return undefined;
-  const isAgreementUnearned = outcome === 'agreed' && computeResistanceLevel(conversation) > AGREEMENT_LEVEL;
+  const isAgreementUnearned =
+    outcome === 'agreed' && computeCounterpartState(conversation).resistanceLevel > AGREEMENT_LEVEL;
   return isAgreementUnearned ? 'partial' : outcome;
 }
 

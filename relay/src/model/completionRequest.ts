@@ -3,6 +3,9 @@ import { z } from 'zod';
 import type { ModelTask } from './ModelTask';
 import type { RelayConfig } from '../config';
 
+/** Closes the user message, the message list and the request. */
+const REQUEST_SUFFIX = '}]}';
+
 /** Omits `$schema` and `default`, which are outside the subset that strict mode accepts on some servers. */
 function createJsonSchema(schema: z.ZodType): object {
   const jsonSchema = z.toJSONSchema(schema, { override: (context) => delete context.jsonSchema.default });
@@ -10,7 +13,7 @@ function createJsonSchema(schema: z.ZodType): object {
 }
 
 /** Returns a function that serializes a chat-completions request whose user message is `promptData` as JSON. */
-export function createRequestSerializer(config: RelayConfig, task: ModelTask<unknown>): (promptData: object) => string {
+export function createRequestSerializer(config: RelayConfig, task: ModelTask<unknown>): (promptData: object) => Buffer {
   const mergedFields = {
     model: config.MODEL_NAME,
     response_format: {
@@ -22,7 +25,13 @@ export function createRequestSerializer(config: RelayConfig, task: ModelTask<unk
     ...config.MODEL_REQUEST_OVERRIDES,
   };
   const fields = Object.fromEntries(Object.entries(mergedFields).filter(([, value]) => value !== null));
-  const systemMessage = { role: 'system', content: task.systemPrompt };
-  return (promptData) =>
-    JSON.stringify({ ...fields, messages: [systemMessage, { role: 'user', content: JSON.stringify(promptData) }] });
+  const messages = [
+    { role: 'system', content: task.systemPrompt },
+    { role: 'user', content: null },
+  ];
+
+  // Everything around the user message's content is constant, so it is serialized and encoded once.
+  const prefix = Buffer.from(JSON.stringify({ ...fields, messages }).slice(0, -`null${REQUEST_SUFFIX}`.length));
+  const suffix = Buffer.from(REQUEST_SUFFIX);
+  return (promptData) => Buffer.concat([prefix, Buffer.from(JSON.stringify(JSON.stringify(promptData))), suffix]);
 }

@@ -3,14 +3,16 @@ import { z } from 'zod';
 import { HttpError } from '../HttpError';
 import { parseJson, parseModelOutput } from '../parsing';
 
-const completionSchema = z.object({
-  choices: z.array(
-    z.object({
-      finish_reason: z.string().nullish(),
-      message: z.object({ content: z.string().nullish(), refusal: z.string().nullish() }).nullish(),
-    }),
-  ),
-});
+const completionSchema = z.compile(
+  z.object({
+    choices: z.array(
+      z.object({
+        finish_reason: z.string().nullish(),
+        message: z.object({ content: z.string().nullish(), refusal: z.string().nullish() }).nullish(),
+      }),
+    ),
+  }),
+);
 
 /** A server that ignores the response format can wrap the object in prose or a code fence, or prefix its reasoning. */
 function extractJsonObject(content: string): string {

@@ -6,9 +6,9 @@ const SYSTEM_PROMPT = `You review a manager's rehearsal of a hard workplace conv
 
 ${SCENARIO_GUIDE}
 
-Reply with one JSON object and nothing else, with these fields in this order. Every "turnIndex" is the "index" of a turn whose speaker is "user".
+Reply with one JSON object and nothing else, with these fields in this order. Every "turnIndex" is the index of a turn whose speaker is "user".
 
-"tags": a list of { "turnIndex", "choiceTag" }, one for each user turn that has no "choiceTag" yet. Existing tags are final.
+"tags": a list of { "turnIndex", "choiceTag" }, one for each user turn that has no choiceTag yet. Existing tags are final.
 ${TAG_GUIDE}
 
 "keyTurn": { "turnIndex", "explanation", "suggestedLine" } for the one user line that did most to decide how the conversation went. If it went badly, choose the line that gave it away. If it went well, choose the clear line that turned it.

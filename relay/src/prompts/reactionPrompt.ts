@@ -31,13 +31,11 @@ function describeClearReaction(resistanceLevel: number): string {
   return 'If they have proposed who does what by when, accept it soberly in your own words. If not, ask what happens now.';
 }
 
-/** Returns the instruction that applies when the last user turn has the tag `choiceTag`. */
-export function describeReaction(choiceTag: ChoiceTag, reaction: Reaction): string {
-  const behavior =
-    choiceTag === 'clear' ? describeClearReaction(reaction.resistanceLevel) : INSTRUCTION_BY_TAG[choiceTag];
-  const disclosure = reaction.canRevealConcern
+export function describeReaction({ choiceTag, resistanceLevel, canRevealConcern, permittedOutcome }: Reaction): string {
+  const behavior = choiceTag === 'clear' ? describeClearReaction(resistanceLevel) : INSTRUCTION_BY_TAG[choiceTag];
+  const disclosure = canRevealConcern
     ? 'If they asked about your side or reflected it, admit your private concern, unless you already have.'
     : 'Reveal nothing private.';
-  const ending = reaction.permittedOutcome ? INSTRUCTION_BY_OUTCOME[reaction.permittedOutcome] : 'Do not end or leave.';
+  const ending = permittedOutcome ? INSTRUCTION_BY_OUTCOME[permittedOutcome] : 'Do not end or leave.';
   return `${behavior} ${disclosure} ${ending}`;
 }

@@ -1,10 +1,9 @@
-import { CHOICE_TAGS, TACTICS, type ChoiceTag, type LiveRequest, type Phase } from '@forthright/core';
+import { TACTICS, type ChoiceTag, type LiveRequest, type Phase } from '@forthright/core';
 
 import { buildPromptData, type PromptData } from './promptData';
 import { describeReaction } from './reactionPrompt';
 import { SCENARIO_GUIDE, TAG_GUIDE } from './sharedPrompt';
-import { getPhaseProgress, resolvePhase } from '../conversation/phases';
-import { computeReaction, computeResistanceLevel } from '../conversation/resistance';
+import type { TurnPlan } from '../conversation/turnPlan';
 import { turnOutputSchema, type TurnOutput } from '../conversation/turnResponse';
 import type { ModelTask } from '../model/ModelTask';
 
@@ -50,21 +49,14 @@ interface Direction {
 }
 
 /** The direction comes last, so that consecutive requests of a conversation share the longest prefix. */
-export function buildTurnPromptData(request: LiveRequest): PromptData & { direction: Direction } {
-  const { difficulty, hiddenConcern, transcript } = request;
-  const { currentPhase, nextPhase } = getPhaseProgress(transcript);
+export function buildTurnPromptData(request: LiveRequest, plan: TurnPlan): PromptData & { direction: Direction } {
+  const { scenario, transcript } = buildPromptData(request);
   const direction: Direction = {
-    resistanceLevel: computeResistanceLevel({ difficulty, transcript: transcript.slice(0, -1) }),
-    allowedPhases: resolvePhase(transcript, currentPhase) === nextPhase ? [nextPhase] : [currentPhase, nextPhase],
-    privateConcern: undefined,
+    resistanceLevel: plan.resistanceLevel,
+    allowedPhases: plan.allowedPhases,
+    privateConcern: plan.reactions.some((reaction) => reaction.canRevealConcern) ? request.hiddenConcern : undefined,
     reactions: {},
   };
-
-  const storedTag = transcript.at(-1)?.choiceTag;
-  for (const choiceTag of storedTag ? [storedTag] : CHOICE_TAGS) {
-    const reaction = computeReaction(request, choiceTag);
-    direction.reactions[choiceTag] = describeReaction(choiceTag, reaction);
-    if (reaction.canRevealConcern) direction.privateConcern = hiddenConcern;
-  }
-  return { ...buildPromptData(request), direction };
+  for (const reaction of plan.reactions) direction.reactions[reaction.choiceTag] = describeReaction(reaction);
+  return { scenario, transcript, direction };
 }

@@ -10,10 +10,12 @@ import {
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
+import { planTurn } from '../conversation/turnPlan';
 import { buildTurnResponse } from '../conversation/turnResponse';
 import { buildDebriefResponse } from '../debrief/debriefResponse';
 import { HttpError } from '../HttpError';
 import type { ModelClient } from '../model/modelClient';
+import type { AbortSource } from '../model/modelRequest';
 import { parseModelOutput, parseRequestBody } from '../parsing';
 import { DEBRIEF_TASK } from '../prompts/debriefPrompt';
 import { buildPromptData } from '../prompts/promptData';
@@ -24,16 +26,18 @@ import type { RateLimiter } from '../rateLimit/rateLimiter';
 const CLIENT_CLOSED_STATUS = 499;
 
 const installIdSchema = z.uuid();
+const turnRequestSchema = z.compile(liveTurnRequestSchema);
+const turnResponseSchema = z.compile(liveTurnResponseSchema);
 
 /** Fastify's request.signal is unsuitable: it follows the request stream, which closes once the body is read. */
-function createDisconnectController({ raw: response }: FastifyReply): AbortController {
-  const abortController = new AbortController();
-  const abortIfUnanswered = (): void => {
-    if (!response.writableEnded) abortController.abort(new HttpError(CLIENT_CLOSED_STATUS, 'client disconnected'));
+function abortOnDisconnect({ raw: response }: FastifyReply): AbortSource {
+  return (abortRequest) => {
+    const abortIfUnanswered = (): void => {
+      if (!response.writableEnded) abortRequest(new HttpError(CLIENT_CLOSED_STATUS, 'client disconnected'));
+    };
+    if (response.destroyed) abortIfUnanswered();
+    else response.on('close', abortIfUnanswered);
   };
-  if (response.destroyed) abortIfUnanswered();
-  else response.on('close', abortIfUnanswered);
-  return abortController;
 }
 
 export function addLiveRoutes(server: FastifyInstance, modelClient: ModelClient, rateLimiter: RateLimiter): void {
@@ -47,15 +51,19 @@ export function addLiveRoutes(server: FastifyInstance, modelClient: ModelClient,
     await rateLimiter.countRequest(ip, installId.data);
   }
 
-  server.post(LIVE_TURN_PATH, { onRequest: admitRequest }, async ({ body }, reply) => {
-    const request = parseRequestBody(liveTurnRequestSchema, body);
-    const output = await runTurnTask(buildTurnPromptData(request), createDisconnectController(reply));
-    return parseModelOutput(liveTurnResponseSchema, buildTurnResponse(request, output));
+  server.post(LIVE_TURN_PATH, { onRequest: admitRequest }, (httpRequest, reply) => {
+    const request = parseRequestBody(turnRequestSchema, httpRequest.body);
+    const plan = planTurn(request);
+    // Only the plan outlives this call, so that the parsed transcript is freed while the model responds.
+    httpRequest.body = undefined;
+    return runTurnTask(buildTurnPromptData(request, plan), abortOnDisconnect(reply)).then((output) =>
+      parseModelOutput(turnResponseSchema, buildTurnResponse(plan, output)),
+    );
   });
 
   server.post(LIVE_DEBRIEF_PATH, { onRequest: admitRequest }, async ({ body }, reply) => {
     const request = parseRequestBody(liveDebriefRequestSchema, body);
-    const output = await runDebriefTask(buildPromptData(request), createDisconnectController(reply));
+    const output = await runDebriefTask(buildPromptData(request), abortOnDisconnect(reply));
     return parseModelOutput(debriefContentSchema, buildDebriefResponse(request, output));
   });
 }
