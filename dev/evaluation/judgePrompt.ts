@@ -16,7 +16,7 @@ export const JUDGE_TASK: ModelTask<JudgeOutput> = {
 
 ${SCENARIO_GUIDE}
 
-Reply with one JSON object and nothing else. Each field lists the "index" of turns whose speaker is "counterpart", and can be empty.
+Reply with one JSON object and nothing else. Each field lists the indices of turns whose speaker is "counterpart", and can be empty.
 
 "agreementTurnIndices": turns in which the counterpart sincerely commits to the change that "goal" asks for. An empty yes, a counter-offer and an admitted fact do not count.
 

@@ -4,7 +4,8 @@ import { MAX_TURN_COUNT, type Difficulty, type LiveRequest, type Outcome, type T
 
 import { RelayError, type RelayClient } from '@/services/relay/RelayClient';
 
-import { createInitialRequest, type SimulatedUser } from './simulatedUsers';
+import { createInitialRequest } from './initialRequest';
+import type { SimulatedUser } from './simulatedUsers';
 import { getPhaseProgress } from '../../relay/src/conversation/phases';
 
 export interface PlayedConversation {

@@ -1,9 +1,4 @@
-import { liveRequestSchema, type ChoiceTag, type LiveRequest, type Phase } from '@forthright/core';
-
-import { BUILTIN_SCENARIOS } from '@/features/scenarios/builtinScenarios';
-
-const SCENARIO_ID = 'missed-deadline';
-const OPENING_LINE = "Hey, sorry, back-to-back all morning. If this is about the brief, it's basically done.";
+import type { ChoiceTag, Phase } from '@forthright/core';
 
 export interface SimulatedUser {
   name: string;
@@ -12,19 +7,7 @@ export interface SimulatedUser {
   linesByPhase: Record<Phase, readonly [string, ...string[]]>;
 }
 
-/** Returns the request for the scenario that the simulated users' lines refer to, before the first user turn. */
-export function createInitialRequest(): LiveRequest {
-  const scenario = BUILTIN_SCENARIOS.find(({ id }) => id === SCENARIO_ID);
-  if (!scenario) throw new Error(`no built-in scenario has id "${SCENARIO_ID}"`);
-  return liveRequestSchema.parse({
-    ...scenario,
-    persona: { name: scenario.personaName, brief: scenario.personaBrief },
-    notes: scenario.pushbackNotes,
-    transcript: [{ speaker: 'counterpart', text: OPENING_LINE, phase: 'opening' }],
-  });
-}
-
-export const CLEAR_USER: SimulatedUser = {
+const CLEAR_USER: SimulatedUser = {
   name: 'clear',
   expectedTag: 'clear',
   linesByPhase: {
