@@ -16,6 +16,13 @@ function createPlatformProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/**/*.test.tsx'],
+    setupFilesAfterEnv: ['<rootDir>/tests/support/setupPlatform.ts'],
+    moduleNameMapper: {
+      ...sharedOptions.moduleNameMapper,
+      // Metro also loads this package's source. In its CommonJS build, Babel does not detect the gesture worklets.
+      '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+      '^react-native-gesture-handler/(ReanimatedSwipeable)$': 'react-native-gesture-handler/src/components/$1',
+    },
   };
 }
 
