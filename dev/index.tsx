@@ -1,5 +1,6 @@
 // uuid requires crypto.getRandomValues when it is first called.
 import 'react-native-get-random-values';
+import './preview.css';
 
 import { registerRootComponent } from 'expo';
 import { openDatabaseAsync } from 'expo-sqlite';

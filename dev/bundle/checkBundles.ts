@@ -4,8 +4,8 @@ import { join } from 'node:path';
 const BUNDLE_DIRECTORY = 'mobile/dist/_expo/static/js';
 const MAX_BYTECODE_BYTES = 6_500_000;
 
-/** Hermes keeps exported names in its string table, and every module that dev/index.tsx adds has one of these. */
-const DEVELOPMENT_EXPORT_NAMES = ['createFake', 'createCanned', 'DevMenu'];
+/** Hermes keeps exported names in its string table. These belong to the fakes, the canned lines and the dev menu. */
+const DEVELOPMENT_EXPORT_NAMES = ['createFake', 'createCanned', 'ModeSwitch'];
 
 function checkBundle(platform: string): void {
   const directory = join(BUNDLE_DIRECTORY, platform);

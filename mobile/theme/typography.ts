@@ -8,7 +8,6 @@ export const FONT_ASSETS = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold 
 
 export const TEXT_STYLES = {
   largeTitle: { fontFamily: 'Inter_700Bold', fontSize: 34, lineHeight: 41, letterSpacing: -0.9 },
-  title1: { fontFamily: 'Inter_700Bold', fontSize: 28, lineHeight: 34, letterSpacing: -0.7 },
   title2: { fontFamily: 'Inter_700Bold', fontSize: 22, lineHeight: 28, letterSpacing: -0.5 },
   title3: { fontFamily: 'Inter_600SemiBold', fontSize: 20, lineHeight: 25, letterSpacing: -0.45 },
   headline: { fontFamily: 'Inter_600SemiBold', fontSize: 17, lineHeight: 22, letterSpacing: -0.4 },
@@ -25,3 +24,6 @@ export type TextVariant = keyof typeof TEXT_STYLES;
 
 /** Floating bars do not scroll, so their text scales less than the content's. */
 export const MAX_BAR_FONT_SCALE = 1.35;
+
+/** Above these scales, a long word in a title is wider than a small screen. */
+export const MAX_TITLE_FONT_SCALES: Partial<Record<TextVariant, number>> = { largeTitle: 1.35, title2: 1.5 };

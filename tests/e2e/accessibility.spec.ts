@@ -10,6 +10,7 @@ const MIN_TARGET_SIZE = 44;
 async function getControls(page) {
   const scope = (await page.getByRole('dialog').isVisible()) ? page.getByRole('dialog') : page;
   const buttons = scope.getByRole('button', { name: /^(?!Dev menu)/ });
+  await expect(buttons).not.toHaveCount(0);
   return buttons.or(scope.getByRole('radio')).or(scope.getByRole('tab')).or(scope.getByRole('textbox'));
 }
 

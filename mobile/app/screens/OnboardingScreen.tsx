@@ -11,7 +11,7 @@ import { useSettingsUpdate } from '@/features/settings/hooks/useSettings';
 import { PRIVACY_NOTE } from '@/features/settings/privacyText';
 import { useBarInsets } from '@/hooks/useBarInsets';
 import { useTheme } from '@/hooks/useTheme';
-import { MAX_BAR_FONT_SCALE, RADII, SPACING } from '@/theme';
+import { RADII, SPACING } from '@/theme';
 
 export function OnboardingScreen(): ReactElement {
   const { palette } = useTheme();
@@ -25,7 +25,7 @@ export function OnboardingScreen(): ReactElement {
             <View style={[styles.iconFrame, { boxShadow: palette.barShadow }]}>
               <Image aria-hidden source={require('@/assets/icons/icon.png')} style={styles.icon} />
             </View>
-            <ThemedText role="heading" variant="largeTitle" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+            <ThemedText role="heading" variant="largeTitle">
               Forthright
             </ThemedText>
             <ThemedText color="secondary" isCentered>

@@ -50,7 +50,7 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactElem
         <PanelHeading
           leading={<IconTile icon="zap" color="blue" size="extraLarge" />}
           title="Walk in ready"
-          subtitle="Rehearse the one you actually have to have."
+          subtitle="Rehearse it until it comes out right."
         />
         {remainingRunCount === 0 && <InlineMessage tone="warning" message={describeQuotaReset(clock.getNow())} />}
         <ProBenefits />

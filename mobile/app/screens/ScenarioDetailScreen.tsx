@@ -35,7 +35,7 @@ export function ScenarioDetailScreen({ route }: ScreenProps<'ScenarioDetail'>): 
         <PanelHeading
           leading={<ScenarioAvatar scenario={scenario} size="extraLarge" />}
           title={scenario.title}
-          subtitle={`With ${scenario.personaName}`}
+          subtitle={scenario.personaName}
         />
         <ThemedText variant="subhead">{scenario.personaBrief}</ThemedText>
         <ScenarioTags scenario={scenario} />

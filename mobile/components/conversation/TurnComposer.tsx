@@ -45,7 +45,6 @@ export function TurnComposer({
       <ThemedTextInput
         aria-label="Your line"
         multiline
-        numberOfLines={text === '' ? 1 : undefined}
         value={text}
         placeholder={isRecording ? 'Listening…' : placeholder}
         onChangeText={onChangeText}

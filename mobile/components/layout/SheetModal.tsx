@@ -9,7 +9,7 @@ import { ThemedText } from '@/components/ui/ThemedText';
 import { useBarInsets } from '@/hooks/useBarInsets';
 import { useTheme } from '@/hooks/useTheme';
 import { hideSheet, removeSheet, useSheetStore } from '@/store/sheetStore';
-import { MAX_BAR_FONT_SCALE, RADII, SPACING } from '@/theme';
+import { RADII, SPACING } from '@/theme';
 
 const OPEN_DURATION_MS = 240;
 const CLOSE_DURATION_MS = 160;
@@ -46,7 +46,7 @@ export function SheetModal(): ReactElement | null {
         style={[styles.sheet, { backgroundColor: palette.sheetFill, boxShadow: palette.barShadow }]}
       >
         <View style={styles.header}>
-          <ThemedText role="heading" variant="title2" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.title}>
+          <ThemedText role="heading" variant="title2" style={styles.title}>
             {sheet.title}
           </ThemedText>
           <RoundButton label="Close" icon="x" onPress={hideSheet} />

@@ -4,7 +4,7 @@ import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { SpringEntrance } from '@/components/ui/SpringEntrance';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { useBarInsets } from '@/hooks/useBarInsets';
-import { MAX_BAR_FONT_SCALE, MIN_TARGET_SIZE, SPACING, TAB_BAR_HEIGHT } from '@/theme';
+import { MIN_TARGET_SIZE, SPACING, TAB_BAR_HEIGHT } from '@/theme';
 
 import { BlurScope, BlurSurface } from './BlurSurface';
 import { TopEdgeFade } from './TopEdgeFade';
@@ -36,7 +36,7 @@ export function TabPage({ title, subtitle, children }: TabPageProps): ReactEleme
   };
   const heading = (
     <View style={styles.heading}>
-      <ThemedText role="heading" variant="largeTitle" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+      <ThemedText role="heading" variant="largeTitle">
         {title}
       </ThemedText>
       <ThemedText variant="subhead" color="secondary">

@@ -2,7 +2,7 @@ import { createContext, useContext, type ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import { useTheme } from '@/hooks/useTheme';
-import { TEXT_STYLES, type TextColor, type TextVariant } from '@/theme';
+import { MAX_TITLE_FONT_SCALES, TEXT_STYLES, type TextColor, type TextVariant } from '@/theme';
 
 /** Undefined lets text follow the system text size without a limit. */
 export const MaxFontScaleContext = createContext<number | undefined>(undefined);
@@ -23,7 +23,7 @@ export function ThemedText({
   const { palette } = useTheme();
   return (
     <Text
-      maxFontSizeMultiplier={useContext(MaxFontScaleContext)}
+      maxFontSizeMultiplier={useContext(MaxFontScaleContext) ?? MAX_TITLE_FONT_SCALES[variant]}
       style={[TEXT_STYLES[variant], { color: palette.text[color] }, isCentered && { textAlign: 'center' }, style]}
       {...textProps}
     />

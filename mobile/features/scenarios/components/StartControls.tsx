@@ -15,6 +15,10 @@ import type { AttemptMode } from '@/types/attempt';
 import type { Scenario } from '@/types/scenario';
 
 const MODES: readonly AttemptMode[] = ['live', 'scripted'];
+const MODE_CAPTIONS: Record<AttemptMode, string> = {
+  live: 'They react to your exact words',
+  scripted: 'They follow a script. Works offline',
+};
 
 function getMode(scenario: Scenario, isPro: boolean, selectedMode: AttemptMode): AttemptMode {
   if (scenario.source === 'custom') return 'live';
@@ -29,6 +33,7 @@ export function StartControls({ scenario }: { scenario: Scenario }): ReactElemen
   const mode = getMode(scenario, access.isPro, selectedMode);
   const isLocked = isScenarioLocked(access, scenario);
   const needsConnection = mode === 'live' && !isOnline && !isLocked;
+  const freeCaption = isLocked ? 'This one needs Pro' : formatRemainingRuns(access);
 
   return (
     <>
@@ -48,7 +53,7 @@ export function StartControls({ scenario }: { scenario: Scenario }): ReactElemen
         disabled={needsConnection}
         onPress={() => startRun(planFirstAttempt(scenario, mode))}
       />
-      {!access.isPro && <ActionCaption text={isLocked ? 'This one needs Pro' : formatRemainingRuns(access)} />}
+      {!needsConnection && <ActionCaption text={access.isPro ? MODE_CAPTIONS[mode] : freeCaption} />}
     </>
   );
 }
