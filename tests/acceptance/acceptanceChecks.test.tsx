@@ -18,7 +18,7 @@ import { storeCustomScenario } from '../support/databaseBuilders';
 import { CUSTOM_SCENARIO_FIELDS } from '../support/databaseRecords';
 import { deleteRow, exhaustQuota, getHistoryRows, openLatestTranscript, storeHistory } from '../support/historySteps';
 import {
-  fillField,
+  fillSituationForm,
   getButton,
   getHeading,
   getLabel,
@@ -117,15 +117,12 @@ describe('check 7: a new custom situation', () => {
   it('is rejected with a goal of 10 characters, and saved with one of 30', async () => {
     await renderProApp();
     await pressButton('New situation');
-    fillField('Title', 'Skipped standups');
-    fillField('Their role', 'Senior engineer');
-    fillField('Your relationship', 'Used to be my peer');
 
-    fillField('What you need to say', 'x'.repeat(10));
+    fillSituationForm('Skipped standups', 'x'.repeat(10));
     await pressButton('Save');
     expect(screen.getByText('Use 20 to 1000 characters. You have 10.')).toBeOnTheScreen();
 
-    fillField('What you need to say', 'x'.repeat(30));
+    fillSituationForm('Skipped standups', 'x'.repeat(30));
     await pressButton('Save');
     await pressButton('Back');
     expect(getHeading('My situations')).toBeOnTheScreen();

@@ -60,3 +60,10 @@ export function selectRadio(name: Name) {
 export function fillField(label: string, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);
 }
+
+export function fillSituationForm(title: string, goal: string) {
+  fillField('Title', title);
+  fillField('Their role', 'Senior engineer');
+  fillField('Your relationship', 'Used to be my peer');
+  fillField('What you need to say', goal);
+}
