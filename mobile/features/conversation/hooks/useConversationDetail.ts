@@ -1,7 +1,8 @@
 import { useQuery, useQueryClient, type QueryKey } from '@tanstack/react-query';
 
 import { findAttemptDetail, getAttemptDetail } from '@/features/history/attemptQueries';
-import { useDatabase } from '@/hooks/useDatabase';
+import { invalidateStoredQueries, useDatabase } from '@/hooks/useDatabase';
+import { useStackNavigation } from '@/hooks/useStackNavigation';
 import type { SqlOperation } from '@/services/database/Database';
 import type { AttemptDetail } from '@/types/attempt';
 
@@ -22,6 +23,7 @@ export function useConversationDetail(attemptId: string): AttemptDetail | undefi
 export function useConversationWrite(
   attemptId: string,
 ): (operation: SqlOperation<void>) => Promise<AttemptDetail | null> {
+  const navigation = useStackNavigation();
   const database = useDatabase();
   const queryClient = useQueryClient();
   return async (operation) => {
@@ -30,6 +32,8 @@ export function useConversationWrite(
       return findAttemptDetail(connection, attemptId);
     });
     if (detail) queryClient.setQueryData(getQueryKey(attemptId), detail);
+    // A live reply can arrive after the user has left for a screen that displays the transcript.
+    if (!navigation.isFocused()) invalidateStoredQueries(queryClient);
     return detail;
   };
 }
