@@ -27,7 +27,7 @@ export function StoredStateProvider({ children }: { children: ReactNode }): Reac
     queryFn: () => database.read((connection) => getAccess(connection, clock.getNow())),
     refetchInterval: ACCESS_REFRESH_INTERVAL_MS,
   });
-  useEntitlementSync();
+  useEntitlementSync(access?.isEntitlementStale ?? false);
 
   // The write also refreshes every stored query, the quota included.
   const applyCurrentDate = useCallback(() => {
@@ -36,6 +36,7 @@ export function StoredStateProvider({ children }: { children: ReactNode }): Reac
   useEffect(applyCurrentDate, [applyCurrentDate]);
   useAppStateListener((state) => {
     if (state === 'active') applyCurrentDate();
+    if (state === 'background') database.runDeferredVacuum().catch(console.error);
   });
 
   if (!settings || !access) return null;

@@ -23,8 +23,8 @@ export function useEntitlementCache(): (storeRead: Promise<Entitlement>) => Prom
   );
 }
 
-/** Reads the entitlement on launch, on foreground and on a store event. */
-export function useEntitlementSync(): void {
+/** Reads the entitlement on launch, on foreground, on a store event, and when the cache becomes stale. */
+export function useEntitlementSync(isCacheStale: boolean): void {
   const { billing } = useServices();
   const cacheRead = useEntitlementCache();
   const refreshEntitlement = useCallback(() => {
@@ -36,6 +36,10 @@ export function useEntitlementSync(): void {
     refreshEntitlement();
     return billing.addEntitlementListener(refreshEntitlement);
   }, [billing, refreshEntitlement]);
+
+  useEffect(() => {
+    if (isCacheStale) refreshEntitlement();
+  }, [isCacheStale, refreshEntitlement]);
 
   useAppStateListener((state) => {
     if (state === 'active') refreshEntitlement();
