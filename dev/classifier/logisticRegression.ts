@@ -1,5 +1,4 @@
-import { LABELS, type Label } from '@/features/conversation/classifier/model';
-import { computeSoftmax } from '@/features/conversation/classifier/softmax';
+import { computeProbabilities, getFeatureValue, LABELS, type Label } from '@/features/conversation/classifier/model';
 
 import { createRandomGenerator, shuffleItems } from './random';
 
@@ -8,27 +7,56 @@ export interface Sample {
   label: Label;
 }
 
-const EPOCH_COUNT = 20;
-const INITIAL_LEARNING_RATE = 0.3;
+/** Both arrays have one entry for each entry of LABELS. */
+interface FeatureState {
+  weights: number[];
+  squaredGradientSums: number[];
+}
 
-/** Fits one weight for each of features and LABELS by stochastic gradient descent. */
-export function fitWeights(samples: Sample[], features: string[]): Map<string, number[]> {
-  const weightsByFeature = new Map(features.map((feature) => [feature, LABELS.map(() => 0)]));
-  const inputs = samples.map((sample) => ({
-    rows: sample.features.map((feature) => weightsByFeature.get(feature)).filter((row) => row !== undefined),
-    norm: Math.sqrt(sample.features.length),
-    label: sample.label,
+const RANDOM_SEED = 1;
+const EPOCH_COUNT = 15;
+const INITIAL_LEARNING_RATE = 0.4;
+const INITIAL_SQUARED_GRADIENT_SUM = 0.02;
+
+/** The share of a sample's features that each step keeps. This dropout is the only regularization. */
+const KEEP_PROBABILITY = 0.5;
+
+function createFeatureState(): FeatureState {
+  return { weights: LABELS.map(() => 0), squaredGradientSums: LABELS.map(() => INITIAL_SQUARED_GRADIENT_SUM) };
+}
+
+function applyGradients(
+  { weights, squaredGradientSums }: FeatureState,
+  gradients: number[],
+  learningRate: number,
+): void {
+  gradients.forEach((gradient, index) => {
+    const squaredGradientSum = (squaredGradientSums[index] ?? 0) + gradient * gradient;
+    squaredGradientSums[index] = squaredGradientSum;
+    weights[index] = (weights[index] ?? 0) - (learningRate * gradient) / Math.sqrt(squaredGradientSum);
+  });
+}
+
+/** Minimizes cross-entropy with AdaGrad, and returns the weights of each of modelFeatures, in that order. */
+export function fitWeights(samples: Sample[], modelFeatures: string[]): Map<string, number[]> {
+  const statesByFeature = new Map(modelFeatures.map((feature) => [feature, createFeatureState()]));
+  const inputs = samples.map(({ features, label }) => ({
+    states: features.map((feature) => statesByFeature.get(feature)).filter((state) => state !== undefined),
+    featureValue: getFeatureValue(features) / KEEP_PROBABILITY,
+    labelIndex: LABELS.indexOf(label),
   }));
-  const getRandom = createRandomGenerator(1);
+  const getRandom = createRandomGenerator(RANDOM_SEED);
+
   for (let epoch = 0; epoch < EPOCH_COUNT; epoch++) {
     const learningRate = INITIAL_LEARNING_RATE * (1 - epoch / EPOCH_COUNT);
-    for (const { rows, norm, label } of shuffleItems(inputs, getRandom)) {
-      const scores = LABELS.map((_, index) => rows.reduce((sum, row) => sum + (row[index] ?? 0), 0) / norm);
-      computeSoftmax(scores).forEach((probability, index) => {
-        const step = (learningRate * (probability - (LABELS[index] === label ? 1 : 0))) / norm;
-        for (const row of rows) row[index] = (row[index] ?? 0) * 0.9999 - step;
-      });
+    for (const { states, featureValue, labelIndex } of shuffleItems(inputs, getRandom)) {
+      const keptStates = states.filter(() => getRandom() < KEEP_PROBABILITY);
+      const weightRows = keptStates.map(({ weights }) => weights);
+      const gradients = computeProbabilities(weightRows, featureValue).map(
+        (probability, index) => (index === labelIndex ? probability - 1 : probability) * featureValue,
+      );
+      for (const state of keptStates) applyGradients(state, gradients, learningRate);
     }
   }
-  return weightsByFeature;
+  return new Map([...statesByFeature].map(([feature, { weights }]) => [feature, weights]));
 }

@@ -21,6 +21,8 @@ export const CUE_TABLE: Record<string, string> = {
     get a chance, too much, do not have to, no need, unless, whatever you, whatever works, if possible`,
   selfBlame: `my fault, my bad, my mistake, on me, i should have, just me, probably me, overreacting, overthinking,
     myself, i will just, i can just, i will do it, i will cover, i will fix, i will handle, i will take, i will stay`,
+  reassurance: `amazing, wonderful, fantastic, great, your best, so hard, understandable, to be fair, i am sure, i know,
+    not your fault, do not mind, did not mean, totally, completely, of course, you are right, happy to, anyway`,
   hedge: `maybe, perhaps, probably, possibly, might, kind of, sort of, a bit, somewhat, wondering`,
   generality: `things, stuff, in general, generally, overall, certain, various, areas, aspects, sometimes, at times,
     lately, here and there, somehow, broadly, and so on, whatnot, etc, everyone, we all`,

@@ -3,7 +3,6 @@ import { CUE_TABLE } from './cueTable';
 export interface CueMatch {
   cueName: string;
   tokenIndex: number;
-  tokenCount: number;
 }
 
 interface CuePhrase {
@@ -31,7 +30,7 @@ export function findCues(tokens: string[]): CueMatch[] {
   tokens.forEach((token, tokenIndex) => {
     for (const phrase of PHRASES_BY_FIRST_TOKEN.get(token) ?? []) {
       if (phrase.tokens.every((phraseToken, offset) => tokens[tokenIndex + offset] === phraseToken)) {
-        matches.push({ cueName: phrase.cueName, tokenIndex, tokenCount: phrase.tokens.length });
+        matches.push({ cueName: phrase.cueName, tokenIndex });
       }
     }
   });

@@ -12,12 +12,14 @@ const TAGS: readonly ChoiceTag[] = ['clear', 'soft', 'vague', 'blaming'];
 export const LABELS: readonly Label[] = [...TAGS, 'outOfDomain'];
 
 /** Selected by cross-validation. The threshold of clear is higher because a false clear rewards a weak line. */
-const CONFIDENCE_THRESHOLDS: Record<ChoiceTag, number> = { clear: 0.75, soft: 0.65, vague: 0.65, blaming: 0.65 };
+const CONFIDENCE_THRESHOLDS: Record<ChoiceTag, number> = { clear: 0.7, soft: 0.6, vague: 0.6, blaming: 0.6 };
+const MAX_OUT_OF_DOMAIN_PROBABILITY = 0.05;
 
 /** A multinomial logistic regression over binary features. */
 export interface Model {
   vocabulary: ReadonlySet<string>;
-  weightsByFeature: ReadonlyMap<string, readonly number[]>;
+  /** Returns one weight for each entry of LABELS, or undefined for a feature that the model does not have. */
+  getWeights: (feature: string) => number[] | undefined;
 }
 
 export interface TurnClassification {
@@ -27,19 +29,25 @@ export interface TurnClassification {
   isConfident: boolean;
 }
 
-/** Returns one probability for each entry of LABELS. */
-export function predictProbabilities(model: Model, text: string, phase: Phase): number[] {
-  const features = extractFeatures(tokenizeText(text), phase, model.vocabulary);
-  const rows = features.map((feature) => model.weightsByFeature.get(feature)).filter((row) => row !== undefined);
-  const norm = Math.sqrt(features.length);
-  return computeSoftmax(LABELS.map((_, index) => rows.reduce((sum, row) => sum + (row[index] ?? 0), 0) / norm));
+/** Returns one probability for each entry of LABELS, given the weights of a line's features and their common value. */
+export function computeProbabilities(weightRows: number[][], featureValue: number): number[] {
+  const scores = LABELS.map((_, index) => weightRows.reduce((sum, weights) => sum + (weights[index] ?? 0), 0));
+  return computeSoftmax(scores.map((score) => score * featureValue));
+}
+
+/** Returns the value that gives the feature vector unit length, so that long and short lines are comparable. */
+export function getFeatureValue(features: string[]): number {
+  return 1 / Math.sqrt(features.length);
 }
 
 export function classifyText(model: Model, text: string, phase: Phase): TurnClassification {
-  const probabilities = predictProbabilities(model, text, phase);
-  const getProbability = (tag: ChoiceTag): number => probabilities[LABELS.indexOf(tag)] ?? 0;
+  const features = extractFeatures(tokenizeText(text), phase, model.vocabulary);
+  const weightRows = features.map(model.getWeights).filter((weights) => weights !== undefined);
+  const probabilities = computeProbabilities(weightRows, getFeatureValue(features));
+  const getProbability = (label: Label): number => probabilities[LABELS.indexOf(label)] ?? 0;
+  const isInDomain = getProbability('outOfDomain') <= MAX_OUT_OF_DOMAIN_PROBABILITY;
   return {
     rankedTags: [...TAGS].sort((left, right) => getProbability(right) - getProbability(left)),
-    isConfident: TAGS.some((tag) => getProbability(tag) >= CONFIDENCE_THRESHOLDS[tag]),
+    isConfident: isInDomain && TAGS.some((tag) => getProbability(tag) >= CONFIDENCE_THRESHOLDS[tag]),
   };
 }

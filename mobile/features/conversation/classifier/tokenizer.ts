@@ -1,5 +1,5 @@
 export const SENTENCE_BOUNDARY = '.';
-export const CLAUSE_BOUNDARY = ',';
+const CLAUSE_BOUNDARY = ',';
 export const QUESTION_MARK = '?';
 
 /** Canonical tokens, and the spellings that they replace. Apostrophes are removed before the lookup. */
@@ -56,6 +56,7 @@ const SPELLINGS: Record<string, string> = {
   'i do not know': 'idk dunno',
   a: 'an',
   about: 'abt',
+  are: 'r',
   because: 'bc cuz coz',
   everyone: 'everybody',
   okay: 'ok k alright',
@@ -71,7 +72,6 @@ const SPELLINGS: Record<string, string> = {
   yes: 'yeah yep yea yup',
   you: 'u ya',
   your: 'ur',
-  are: 'r',
 };
 
 const CANONICAL_TOKENS = new Map(
@@ -83,6 +83,8 @@ const CANONICAL_TOKENS = new Map(
 const APOSTROPHE_PATTERN = /['`\u00B4\u02B9\u02BB\u02BC\u2018\u2019\u201B\u2032\uFF07]/g;
 const DIACRITIC_PATTERN = /[\u0300-\u036F]/g;
 const TOKEN_PATTERN = /\d+(?:\s*[.,:]\s*\d+)*(?:st|nd|rd|th)?|\p{L}+|[.,;!?]/gu;
+const SUFFIX_PATTERN = /^([a-z]{3,}?)(?:ing|ed|es|ly|s|e)$/;
+const MIN_STEMMED_WORD_LENGTH = 5;
 
 function normalizeText(text: string): string {
   // Uppercasing first gives one form to letters such as ß, whose uppercase is two letters.
@@ -102,4 +104,9 @@ export function isPunctuation(token: string): boolean {
 export function tokenizeText(text: string): string[] {
   const matches = normalizeText(text).match(TOKEN_PATTERN) ?? [];
   return matches.flatMap((match) => (/^\d/.test(match) ? '#number' : (CANONICAL_TOKENS.get(match) ?? match)));
+}
+
+/** Removes an inflection suffix, so that "excuse", "excuses" and "excused" share their weights. */
+export function stemToken(token: string): string {
+  return token.length < MIN_STEMMED_WORD_LENGTH ? token : token.replace(SUFFIX_PATTERN, '$1');
 }
