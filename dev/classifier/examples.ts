@@ -6,6 +6,8 @@ import { PHASES, type Phase } from '@forthright/core';
 import { LABELS, type Label } from '@/features/conversation/classifier/model';
 import type { Script } from '@/types/script';
 
+import { SCRIPTS_DIRECTORY, TRAINING_LINES_DIRECTORY } from './paths';
+
 export interface Example {
   text: string;
   phase: Phase;
@@ -14,9 +16,6 @@ export interface Example {
   fileName: string;
   isScriptLine: boolean;
 }
-
-const TRAINING_LINES_DIRECTORY = path.join(__dirname, 'trainingLines');
-const SCRIPTS_DIRECTORY = path.join(__dirname, '../../mobile/assets/content/scripts');
 
 /** Parses one example per line. A `[label phase]` header applies to the lines below it; without a phase, they rotate. */
 export function parseTrainingLines(fileName: string, content: string): Example[] {

@@ -1,13 +1,11 @@
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
-import path from 'node:path';
 import { isDeepStrictEqual, parseArgs } from 'node:util';
 
 import { runCrossValidation } from './crossValidation';
 import { loadExamples, type Example } from './examples';
 import { formatMetric } from './metrics';
+import { WEIGHTS_PATH } from './paths';
 import { trainModel } from './trainModel';
-
-const WEIGHTS_PATH = path.join(__dirname, '../../mobile/features/conversation/classifier/weights.json');
 
 function writeWeights(examples: Example[]): void {
   const content = `${JSON.stringify(trainModel(examples), null, 2)}\n`;
