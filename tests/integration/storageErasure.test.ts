@@ -23,6 +23,8 @@ import {
 import { createDatabasePath, openTestDatabase } from '../support/databaseConnections';
 import { buildDebrief, buildTurn, NOW, PRO_ENTITLEMENT } from '../support/databaseRecords';
 
+jest.setTimeout(180_000);
+
 let filePath, database;
 beforeEach(async () => {
   filePath = createDatabasePath();

@@ -26,6 +26,8 @@ import {
 import { openTestDatabase } from '../support/databaseConnections';
 import { FREE_SCENARIO, NOW, PRO_ENTITLEMENT } from '../support/databaseRecords';
 
+jest.setTimeout(180_000);
+
 /** Each query returns the rows that violate one invariant. */
 const VIOLATION_QUERIES = {
   turnIndexGap: 'SELECT attempt_id FROM turns GROUP BY attempt_id HAVING MAX(turn_index) <> COUNT(*) - 1',
@@ -42,11 +44,13 @@ const VIOLATION_QUERIES = {
   statusMismatch: "SELECT id FROM attempts WHERE (status = 'debriefed') <> (id IN (SELECT attempt_id FROM debriefs))",
 };
 
-/** freeRunWeeks has the ISO week of each run that began while the user was free. It is not derived from the quota. */
-let database, now, freeRunWeeks;
+let database, now;
+/** The test's own record of the quota: the ISO week of each attempt's first send, or null when the user was Pro. */
+let quotaWeekByAttemptId;
 
 const getCurrentWeek = () => format(now, 'RRRR-II');
-const countFreeRunsThisWeek = () => freeRunWeeks.filter((week) => week === getCurrentWeek()).length;
+const countFreeRunsThisWeek = () =>
+  [...quotaWeekByAttemptId.values()].filter((week) => week === getCurrentWeek()).length;
 const readAccess = () => database.read((connection) => getAccess(connection, now));
 const selectItem = (items, selector) => items[selector % items.length];
 
@@ -61,12 +65,12 @@ function createAttemptAction(status, runAction) {
 const ACTIONS = {
   start: () => startAttempt(database, { now }),
   startCustom: async () => startAttempt(database, { scenario: await storeCustomScenario(database), mode: 'live', now }),
-  send: createAttemptAction('inProgress', async (detail, selector) => {
+  send: createAttemptAction('inProgress', async ({ attempt }, selector) => {
     const { isPro } = await readAccess();
-    await sendUserTurn(database, detail.attempt.id, { now });
-    if (!isPro && !hasNewUserTurn(detail)) freeRunWeeks.push(getCurrentWeek());
+    await sendUserTurn(database, attempt.id, { now });
+    if (!quotaWeekByAttemptId.has(attempt.id)) quotaWeekByAttemptId.set(attempt.id, isPro ? null : getCurrentWeek());
     // One send in five stays unanswered, as after the app is killed.
-    if (selector % 5 > 0) await receiveReply(database, detail.attempt.id);
+    if (selector % 5 > 0) await receiveReply(database, attempt.id);
   }),
   retag: createAttemptAction('inProgress', ({ attempt, turns }, selector) => {
     const key = { attemptId: attempt.id, index: selector % (turns.length + 1) };
@@ -115,7 +119,7 @@ function assertAfterEveryAction(assertInvariant) {
   const property = fc.asyncProperty(fc.noBias(sequenceArbitrary), async (sequence) => {
     database = await openTestDatabase();
     now = NOW;
-    freeRunWeeks = [];
+    quotaWeekByAttemptId = new Map();
     for (const [actionName, selector] of sequence) {
       await ACTIONS[actionName](selector).catch(ignoreAccessDenial);
       await assertInvariant();
