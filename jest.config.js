@@ -36,5 +36,6 @@ const nodeProject = {
 
 module.exports = {
   testTimeout: 60_000,
+  workerIdleMemoryLimit: '1GB',
   projects: [nodeProject, createPlatformProject('ios'), createPlatformProject('android')],
 };

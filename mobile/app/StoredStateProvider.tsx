@@ -7,7 +7,7 @@ import { getAccess } from '@/features/subscription/access';
 import { AccessContext } from '@/features/subscription/hooks/useAccess';
 import { useEntitlementSync } from '@/features/subscription/hooks/useEntitlementSync';
 import { useAppStateListener } from '@/hooks/useAppStateListener';
-import { STORED_QUERY_PREFIX, useDatabase, useStoredQuery, useStoredWrite } from '@/hooks/useDatabase';
+import { STORED_QUERY_PREFIX, useDatabase, useStoredWrite } from '@/hooks/useDatabase';
 import { useServices } from '@/hooks/useServices';
 import { getSettings } from '@/services/database/settingsRepository';
 
@@ -21,7 +21,10 @@ export function StoredStateProvider({ children }: { children: ReactNode }): Reac
   const { clock } = useServices();
   const database = useDatabase();
   const write = useStoredWrite();
-  const settings = useStoredQuery(['settings'], getSettings);
+  const { data: settings } = useQuery({
+    queryKey: [STORED_QUERY_PREFIX, 'settings'],
+    queryFn: () => database.read(getSettings),
+  });
   const { data: access } = useQuery({
     queryKey: [STORED_QUERY_PREFIX, 'access'],
     queryFn: () => database.read((connection) => getAccess(connection, clock.getNow())),

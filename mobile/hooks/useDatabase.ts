@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useQuery, useQueryClient, type QueryClient, type QueryKey } from '@tanstack/react-query';
 import { createContext, useCallback } from 'react';
 
@@ -18,10 +19,18 @@ export function invalidateStoredQueries(queryClient: QueryClient): void {
   void queryClient.invalidateQueries({ queryKey: [STORED_QUERY_PREFIX] });
 }
 
-/** Returns undefined while loading. A failed read throws to the nearest error boundary. */
+/**
+ * Returns undefined while loading, and throws a failed read to the nearest error boundary. The query of
+ * a covered screen is refreshed when the screen regains focus, so that it does not delay the visible one.
+ */
 export function useStoredQuery<Result>(key: QueryKey, operation: SqlOperation<Result>): Result | undefined {
   const database = useDatabase();
-  return useQuery({ queryKey: [STORED_QUERY_PREFIX, ...key], queryFn: () => database.read(operation) }).data;
+  const isFocused = useIsFocused();
+  return useQuery({
+    queryKey: [STORED_QUERY_PREFIX, ...key],
+    queryFn: () => database.read(operation),
+    enabled: isFocused,
+  }).data;
 }
 
 /** Returns a function that runs a transaction, then refreshes every stored query. */

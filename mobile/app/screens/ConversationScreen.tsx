@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { LoadingPage } from '@/components/layout/StatusPage';
+import { LoadingPage } from '@/components/layout/LoadingPage';
 import { ConversationView } from '@/features/conversation/components/ConversationView';
 import { useConversationDetail } from '@/features/conversation/hooks/useConversationDetail';
 import type { ScreenProps } from '@/types/navigation';

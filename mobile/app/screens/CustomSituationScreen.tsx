@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { LoadingPage } from '@/components/layout/StatusPage';
+import { LoadingPage } from '@/components/layout/LoadingPage';
 import { CustomScenarioForm } from '@/features/scenarios/components/CustomScenarioForm';
 import { useStoredQuery } from '@/hooks/useDatabase';
 import { findCustomScenario } from '@/services/database/customScenarioRepository';

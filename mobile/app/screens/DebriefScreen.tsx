@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { LoadingPage } from '@/components/layout/StatusPage';
+import { LoadingPage } from '@/components/layout/LoadingPage';
 import { DebriefBuilder } from '@/features/debrief/components/DebriefBuilder';
 import { DebriefReport } from '@/features/debrief/components/DebriefReport';
 import { isDebriefed } from '@/features/history/attemptQueries';

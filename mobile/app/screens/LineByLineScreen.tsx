@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { LoadingPage } from '@/components/layout/StatusPage';
+import { LoadingPage } from '@/components/layout/LoadingPage';
 import { LineByLineReport } from '@/features/debrief/components/LineByLineReport';
 import { isDebriefed } from '@/features/history/attemptQueries';
 import { useAttemptDetail } from '@/features/history/hooks/useAttemptDetail';

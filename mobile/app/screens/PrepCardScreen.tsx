@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { LoadingPage } from '@/components/layout/StatusPage';
+import { LoadingPage } from '@/components/layout/LoadingPage';
 import { PrepCardView } from '@/features/debrief/components/PrepCardView';
 import { buildPrepCard } from '@/features/debrief/prepCard';
 import { isDebriefed } from '@/features/history/attemptQueries';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { LoadingPage } from '@/components/layout/LoadingPage';
 import { StackPage } from '@/components/layout/StackPage';
-import { LoadingPage } from '@/components/layout/StatusPage';
 import { GroupedList } from '@/components/ui/GroupedList';
 import { InlineMessage } from '@/components/ui/InlineMessage';
 import { PanelHeading } from '@/components/ui/PanelHeading';

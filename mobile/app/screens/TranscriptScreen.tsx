@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { TurnBubble } from '@/components/conversation/TurnBubble';
+import { LoadingPage } from '@/components/layout/LoadingPage';
 import { StackPage } from '@/components/layout/StackPage';
-import { LoadingPage } from '@/components/layout/StatusPage';
 import { GroupHeading } from '@/components/ui/GroupHeading';
 import { PanelHeading } from '@/components/ui/PanelHeading';
 import { RoundButton } from '@/components/ui/RoundButton';

@@ -11,12 +11,14 @@ import { ThemedText } from './ThemedText';
 export interface InlineMessageProps {
   message: string;
   tone: Tone;
+  /** Announced in place of a message that changes with each keystroke. */
+  announcement?: string;
 }
 
 /** A message beside the control that it concerns. The screen reader announces it. */
-export function InlineMessage({ message, tone }: InlineMessageProps): ReactElement {
+export function InlineMessage({ message, tone, announcement = message }: InlineMessageProps): ReactElement {
   const { palette } = useTheme();
-  useAnnouncement(message);
+  useAnnouncement(announcement);
   return (
     <View style={[styles.box, { backgroundColor: palette.tint[tone] }]}>
       <ThemedIcon name={tone === 'danger' ? 'alert-circle' : 'info'} size={16} color={tone} />

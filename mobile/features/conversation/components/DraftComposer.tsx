@@ -45,7 +45,13 @@ export function DraftComposer({ draftStore, isUserTurn, onSend }: DraftComposerP
       {dictation.errorCode === 'permissionDenied' && (
         <TextButton label="Open phone settings" onPress={settingsAction.run} />
       )}
-      {text !== '' && validationMessage !== null && <InlineMessage tone="danger" message={validationMessage} />}
+      {text !== '' && validationMessage !== null && (
+        <InlineMessage
+          tone="danger"
+          message={validationMessage}
+          announcement={text.trim() === '' ? validationMessage : 'Too long to send.'}
+        />
+      )}
       <TurnComposer
         text={text}
         placeholder="Your own words…"

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 
 import type { FilterOption } from '@/components/ui/FilterChipRow';
@@ -25,6 +26,7 @@ interface History {
 
 export function useHistory(requestedScenarioId: string | undefined): History {
   const database = useDatabase();
+  const isFocused = useIsFocused();
   const scenarios = useStoredQuery(['scenarios'], listScenarios);
   const attemptCounts = useStoredQuery(['attemptCounts'], countAttemptsByScenario);
   const filterOptions = (scenarios ?? [])
@@ -39,6 +41,7 @@ export function useHistory(requestedScenarioId: string | undefined): History {
     initialPageParam: Number.MAX_SAFE_INTEGER,
     getNextPageParam: (lastPage) => lastPage[HISTORY_PAGE_SIZE - 1]?.sequenceNumber,
     placeholderData: keepPreviousData,
+    enabled: isFocused,
   });
 
   const scenarioById = new Map(scenarios?.map((scenario) => [scenario.id, scenario]));

@@ -48,7 +48,14 @@ export function PrivacyGroup(): ReactElement {
           onPress={withdrawAction.run}
         />
       )}
-      <GroupedRow icon="trash-2" iconColor="red" title="Delete all data" isDestructive onPress={deleteAction.run} />
+      <GroupedRow
+        icon="trash-2"
+        iconColor="red"
+        title="Delete all data"
+        isDestructive
+        isBusy={deleteAction.isPending}
+        onPress={deleteAction.run}
+      />
     </GroupedList>
   );
 }

@@ -13,7 +13,9 @@ export function useRestore(): Action {
   const { billing } = useServices();
   const cacheRead = useEntitlementCache();
   return useAction(async () => {
-    const { isPro } = await rejectAfterTimeout(cacheRead(billing.restore()), RESTORE_TIMEOUT_MS);
+    // The cached read starts after the sign-in prompt, so that a foreground read during the prompt does not supersede it.
+    const restoredEntitlement = billing.restore().then(() => cacheRead(billing.getEntitlement()));
+    const { isPro } = await rejectAfterTimeout(restoredEntitlement, RESTORE_TIMEOUT_MS);
     if (isPro) showNotice('Your Pro subscription is restored.', 'success');
     else showNotice('This store account has no active subscription.', 'accent');
   }, STORE_UNREACHABLE_MESSAGE);
