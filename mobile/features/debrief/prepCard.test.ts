@@ -32,12 +32,19 @@ describe('buildPrepCard', () => {
     expect(getLinesBySection([{ text: 'First.' }, { text: 'Second.' }])).toEqual({ 'My opening': ['First.'] });
   });
 
-  it('moves the answer to a tactic to the pushback, unless it is the first line of its phase', () => {
+  it('keeps a fact that answers a tactic among the facts', () => {
+    expect(getLinesBySection([{ phase: 'facts', tactic: 'denial', text: 'First.' }])).toEqual({
+      'My facts': ['First.'],
+    });
+  });
+
+  it('moves a request that answers a tactic to the pushback, unless it is the first or the last', () => {
     const linesBySection = getLinesBySection([
-      { phase: 'facts', tactic: 'denial', text: 'First.' },
-      { phase: 'facts', tactic: 'guilt', text: 'Second.' },
+      { phase: 'agreement', tactic: 'denial', text: 'First.' },
+      { phase: 'agreement', tactic: 'guilt', text: 'Second.' },
+      { phase: 'agreement', tactic: 'bargaining', text: 'Third.' },
     ]);
-    expect(linesBySection).toEqual({ 'My facts': ['First.'], 'Pushback to expect': ['Second.'] });
+    expect(linesBySection).toEqual({ 'Pushback to expect': ['Second.'], "What I'm asking for": ['First.', 'Third.'] });
   });
 
   it('lists one answer per tactic', () => {

@@ -48,14 +48,14 @@ function removeRepeatedLines(lines: readonly PreparedLine[]): PreparedLine[] {
   return lines.filter((line) => lines.find(({ text }) => isSameLine(text, line.text)) === line);
 }
 
-/** No line appears twice: a phase's first line stays in the phase's section, and a later one can move to the pushback. */
+/** No line appears twice. Any line but the opening, a fact, and the first and last request can move to the pushback. */
 export function buildPrepCard(detail: DebriefedAttemptDetail): PrepCard {
   const lines = getPreparedLines(detail);
   const openingLines = lines.filter((line) => line.phase === 'opening').slice(0, 1);
   const factLines = lines.filter((line) => line.phase === 'facts');
   const requestLines = lines.filter((line) => line.phase === 'agreement');
-  const firstLines = [openingLines[0], factLines[0], requestLines[0]];
-  const answers = selectFirstAnswerPerTactic(lines.filter((line) => !firstLines.includes(line)));
+  const fixedLines = [...openingLines, ...factLines, requestLines.at(0), requestLines.at(-1)];
+  const answers = selectFirstAnswerPerTactic(lines.filter((line) => !fixedLines.includes(line)));
 
   const createEntries = (phaseLines: PreparedLine[]): PrepCardEntry[] =>
     removeRepeatedLines(phaseLines)
