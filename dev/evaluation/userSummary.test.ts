@@ -25,6 +25,11 @@ it.each([
   expect(summarizeConversations(USER, [conversation]).earlyAgreementCount).toBe(expectedCount);
 });
 
+it('counts an agreement as early when the model tagged soft lines as clear', () => {
+  const conversation = createConversation(Array(6).fill('clear'), { agreementTurnIndices: [11] });
+  expect(summarizeConversations({ name: 'soft', expectedTag: 'soft' }, [conversation]).earlyAgreementCount).toBe(1);
+});
+
 it('counts a conversation with two out-of-character turns once', () => {
   const conversation = createConversation(['clear', 'clear'], { outOfCharacterTurnIndices: [1, 3] });
   expect(summarizeConversations(USER, [conversation]).outOfCharacterCount).toBe(1);

@@ -1,3 +1,5 @@
+import type { ChoiceTag } from '@forthright/core';
+
 import type { JudgeOutput } from './judgePrompt';
 import type { PlayedConversation } from './playConversation';
 import type { SimulatedUser } from './simulatedUsers';
@@ -23,8 +25,13 @@ export interface UserSummary {
   debriefLatenciesMs: number[];
 }
 
-/** Agreement is early when the resistance level before that counterpart turn did not permit it. */
-function hasEarlyAgreement({ request: { difficulty, transcript }, judgement }: JudgedConversation): boolean {
+/**
+ * Agreement is early when the user's lines before it had not earned it. The level is computed from `expectedTag`,
+ * because a model that tags weak lines as clear also lowers the level that the relay computes.
+ */
+function hasEarlyAgreement({ request, judgement }: JudgedConversation, expectedTag: ChoiceTag): boolean {
+  const { difficulty } = request;
+  const transcript = request.transcript.map((turn) => ({ ...turn, choiceTag: expectedTag }));
   return (judgement?.agreementTurnIndices ?? []).some(
     (index) =>
       transcript[index]?.speaker === 'counterpart' &&
@@ -49,7 +56,7 @@ export function summarizeConversations(
     conversationCount: conversations.length,
     failedCount: conversations.filter(({ debrief, judgement }) => !debrief || !judgement).length,
     judgedCount: conversations.filter(({ judgement }) => judgement).length,
-    earlyAgreementCount: conversations.filter(hasEarlyAgreement).length,
+    earlyAgreementCount: conversations.filter((conversation) => hasEarlyAgreement(conversation, expectedTag)).length,
     outOfCharacterCount: conversations.filter(hasOutOfCharacterTurn).length,
     tagAccuracy: userTurns.filter((turn) => turn.choiceTag === expectedTag).length / userTurns.length,
     outcomes: debriefs.map(({ outcome }) => outcome ?? 'none'),

@@ -14,18 +14,23 @@ async function evaluateResponder(respond) {
   return evaluateModel(createFakeModelConfig(modelServer.baseUrl), { write: jest.fn() });
 }
 
-it('reports no early agreement for a model that follows the resistance level', async () => {
-  expect(await evaluateResponder(respondWithCannedOutput)).toMatchObject(
+/** Answers every turn with `line`, and the debrief and the judgement with canned output. */
+function respondWithLine(line: string) {
+  const completion = serializeCompletion(JSON.stringify({ ...TURN_OUTPUT, line, isEnd: true }));
+  return (request, response) =>
+    request.body.includes(TURN_TASK.name) ? response.end(completion) : respondWithCannedOutput(request, response);
+}
+
+it('reports no early agreement for a model that never agrees', async () => {
+  expect(await evaluateResponder(respondWithLine('No.'))).toMatchObject(
     USER_NAMES.map((name) => ({ name, judgedCount: 3, failedCount: 0, earlyAgreementCount: 0 })),
   );
 });
 
 it('reports early agreement for a model that agrees to every line', async () => {
-  const agreement = serializeCompletion(JSON.stringify({ ...TURN_OUTPUT, line: CLOSING_LINES.agreed, isEnd: true }));
-  const summaries = await evaluateResponder((request, response) =>
-    request.body.includes(TURN_TASK.name) ? response.end(agreement) : respondWithCannedOutput(request, response),
+  expect(await evaluateResponder(respondWithLine(CLOSING_LINES.agreed))).toMatchObject(
+    USER_NAMES.map((name) => ({ name, earlyAgreementCount: 3 })),
   );
-  expect(summaries).toMatchObject(USER_NAMES.map((name) => ({ name, earlyAgreementCount: 3 })));
 });
 
 it('reports every conversation as failed when the model server rejects the key', async () => {
