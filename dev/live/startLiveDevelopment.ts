@@ -1,5 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import path from 'node:path';
 
 import { createDevelopmentRelay, getReachableUrl } from './developmentRelay';
 import { loadConfig } from '../../relay/src/config';
@@ -10,7 +11,9 @@ async function startLiveDevelopment(): Promise<void> {
   const relay = createDevelopmentRelay(config);
   const listenUrl = await startServer(relay, config);
 
-  const appProcess = spawn('npm', ['run', 'dev', '--', ...process.argv.slice(2)], {
+  // Not started through npm, whose shell would not pass kill()'s signal on.
+  const appProcess = spawn(process.execPath, [require.resolve('expo/bin/cli'), 'start', ...process.argv.slice(2)], {
+    cwd: path.join(__dirname, '..'),
     stdio: 'inherit',
     env: {
       EXPO_PUBLIC_DEV_RELAY_URL: getReachableUrl(listenUrl, config.HOST),
