@@ -37,8 +37,8 @@
         <li>A random install ID, which isn't linked to your name or your store account.</li>
       </ul>
       <p>
-        Our server passes the conversation and the scenario to the model provider, returns the answer, and discards all
-        three. The provider doesn't get your install ID or your IP address. Its own terms decide whether it keeps the
+        Our server passes the conversation and the scenario to the model provider, returns the answer, and keeps no
+        copy. The provider doesn't get your install ID or your IP address. Its own terms decide whether it keeps the
         text and for how long.
       </p>
       <p>
