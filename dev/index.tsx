@@ -3,19 +3,18 @@ import 'react-native-get-random-values';
 import './preview.css';
 
 import { registerRootComponent } from 'expo';
-import { openDatabaseAsync } from 'expo-sqlite';
 import type { ReactElement } from 'react';
 
 import { App } from '@/app/App';
 import type { AppServices } from '@/services/AppServices';
-import { DATABASE_FILE_NAME } from '@/services/database/SqlConnection';
+import { openDeviceConnection } from '@/services/database/openDeviceConnection';
 import { createRelayClient } from '@/services/relay/createRelayClient';
 
 import { createFakeServices } from './fakes/fakeServices';
 import { DevMenu } from './menu/DevMenu';
 
 const fakeServices = createFakeServices({
-  openSqlConnection: () => openDatabaseAsync(DATABASE_FILE_NAME),
+  openSqlConnection: () => openDeviceConnection(),
   billingMode: 'free',
   relayLatencyMs: 900,
   wordIntervalMs: 160,

@@ -3,7 +3,6 @@ import 'react-native-get-random-values';
 
 import { registerRootComponent } from 'expo';
 import { ExpoSpeechRecognitionModule } from 'expo-speech-recognition';
-import { openDatabaseAsync } from 'expo-sqlite';
 import { createElement } from 'react';
 import { Platform } from 'react-native';
 
@@ -14,14 +13,14 @@ import type { AppServices } from '@/services/AppServices';
 import { createStoreBilling } from '@/services/billing/createStoreBilling';
 import { getBuildConfig } from '@/services/config/buildConfig';
 import { deviceConnectivity } from '@/services/connectivity/deviceConnectivity';
-import { DATABASE_FILE_NAME } from '@/services/database/SqlConnection';
+import { openDeviceConnection } from '@/services/database/openDeviceConnection';
 import { createRelayClient } from '@/services/relay/createRelayClient';
 import { createDeviceSpeechRecognizer } from '@/services/speech/createDeviceSpeechRecognizer';
 
 const buildConfig = getBuildConfig();
 
 const services: AppServices = {
-  openSqlConnection: () => openDatabaseAsync(DATABASE_FILE_NAME, {}, devicePrivacyModule.getDatabaseDirectory()),
+  openSqlConnection: () => openDeviceConnection(devicePrivacyModule.getDatabaseDirectory()),
   billing: createStoreBilling(storeBillingModule),
   relayClient: createRelayClient({ baseUrl: buildConfig.relayUrl }),
   speechRecognizer: createDeviceSpeechRecognizer({

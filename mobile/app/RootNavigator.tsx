@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { ScreenErrorBoundary } from '@/components/layout/ScreenErrorBoundary';
@@ -33,6 +34,8 @@ export function RootNavigator(): ReactElement {
       <Stack.Navigator
         screenOptions={{
           headerShown: false,
+          // The default disables the iOS back swipe when the animation is 'none'.
+          gestureEnabled: Platform.OS === 'ios',
           cardStyle: { flex: 1 },
           animation: isMotionReduced ? 'none' : 'slide_from_right',
         }}

@@ -33,12 +33,12 @@ export function StoredStateProvider({ children }: { children: ReactNode }): Reac
   useEntitlementSync(access?.isEntitlementStale ?? false);
 
   // The write also refreshes every stored query, the quota included.
-  const applyCurrentDate = useCallback(() => {
+  const purgeAndRefreshQueries = useCallback(() => {
     write((connection) => purgeExpiredAttempts(connection, clock.getNow())).catch(console.error);
   }, [clock, write]);
-  useEffect(applyCurrentDate, [applyCurrentDate]);
+  useEffect(purgeAndRefreshQueries, [purgeAndRefreshQueries]);
   useAppStateListener((state) => {
-    if (state === 'active') applyCurrentDate();
+    if (state === 'active') purgeAndRefreshQueries();
     if (state === 'background') database.runDeferredVacuum().catch(console.error);
   });
 

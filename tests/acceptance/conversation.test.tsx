@@ -60,6 +60,26 @@ describe('the controls', () => {
     expect(getButton('End conversation')).toBeEnabled();
   });
 
+  it('keeps an unsent line when the user cancels "End conversation"', async () => {
+    await selectChoice('clear');
+    typeLine(CLEAR_LINE);
+
+    await pressButton('End conversation');
+    await pressButton('Cancel');
+
+    expect(getComposer()).toHaveDisplayValue(CLEAR_LINE);
+  });
+
+  it('ends without an unsent line after a confirmation', async () => {
+    await selectChoice('clear');
+    typeLine(CLEAR_LINE);
+
+    await pressButton('End conversation');
+    await pressButton('End anyway');
+
+    expect(getHeading('Where it turned')).toBeOnTheScreen();
+  });
+
   it('shows the brief, the goal and the facts after one tap', async () => {
     await pressButton('Brief, goal and facts');
 

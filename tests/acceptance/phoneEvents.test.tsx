@@ -127,6 +127,7 @@ describe.each(DOUBLE_TAP_INTERVALS_MS)('a second tap after %i ms', (intervalMs) 
   it('on Send sends one turn', async () => {
     const { relay } = await renderLiveConversation();
     typeLine(CLEAR_LINE);
+    await waitUntilIdle();
 
     await doubleTapButton('Send', intervalMs);
 

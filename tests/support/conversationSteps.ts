@@ -9,6 +9,7 @@ import { startAttempt } from './databaseBuilders';
 import { CUSTOM_SCENARIO_FIELDS, FREE_SCENARIO } from './databaseRecords';
 import { fillField, getLabel, pressButton, pressElement } from './interactions';
 import { renderApp, renderProApp, type AppOptions } from './renderApp';
+import { waitUntilIdle } from './timers';
 
 const SCRIPT = loadScript(FREE_SCENARIO.scriptId);
 const BUBBLE_LABEL_PATTERN = new RegExp(`^(You|${FREE_SCENARIO.personaName}|${CUSTOM_SCENARIO_FIELDS.personaName}): `);
@@ -61,6 +62,7 @@ export function typeLine(text: string) {
 
 export async function sendLine(text = CLEAR_LINE) {
   typeLine(text);
+  await waitUntilIdle();
   await pressButton('Send');
 }
 

@@ -1,5 +1,12 @@
 import { act, fireEvent } from '@testing-library/react-native';
-import { AccessibilityInfo, AppState, DeviceEventEmitter, Dimensions, type AppStateStatus } from 'react-native';
+import {
+  AccessibilityInfo,
+  AppState,
+  DeviceEventEmitter,
+  Dimensions,
+  Platform,
+  type AppStateStatus,
+} from 'react-native';
 import { State } from 'react-native-gesture-handler';
 
 import { getButton } from './interactions';
@@ -33,5 +40,6 @@ export async function swipeBack() {
 }
 
 export function getAnnouncements() {
-  return jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls.map(([message]) => message);
+  const methodName = Platform.OS === 'ios' ? 'announceForAccessibilityWithOptions' : 'announceForAccessibility';
+  return jest.mocked(AccessibilityInfo[methodName]).mock.calls.map(([message]) => message);
 }

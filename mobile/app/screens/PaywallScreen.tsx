@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 
 import { ActionCaption } from '@/components/layout/ActionCaption';
 import { StackPage } from '@/components/layout/StackPage';
@@ -26,9 +26,12 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactElem
   const [selectedPlanId, setSelectedPlanId] = useState<PlanId>();
   const selectedOffer = offers?.find(({ planId }) => planId === selectedPlanId) ?? offers?.[0];
 
-  // A purchase, a restore and the approval of a pending purchase all end here.
+  // A purchase, a restore and the approval of a pending purchase all change isPro to true.
+  // An outdated isPro can be true on mount, which does not close the screen.
+  const wasPro = useRef(isPro);
   useEffect(() => {
-    if (isPro && navigation.isFocused()) navigation.goBack();
+    if (isPro && !wasPro.current && navigation.isFocused()) navigation.goBack();
+    wasPro.current = isPro;
   }, [isPro, navigation]);
 
   const actions = selectedOffer && (

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 
 import { BlurScope } from '@/components/layout/BlurSurface';
@@ -11,17 +11,6 @@ import type { ScreenProps } from '@/types/navigation';
 import { HistoryScreen } from './HistoryScreen';
 import { HomeScreen } from './HomeScreen';
 import { SettingsScreen } from './SettingsScreen';
-
-/** Mounts its children when first selected, then keeps them mounted, which preserves their state. */
-function LazyTab({ isSelected, children }: { isSelected: boolean; children: ReactNode }): ReactElement {
-  const [hasBeenSelected, setHasBeenSelected] = useState(isSelected);
-  if (isSelected && !hasBeenSelected) setHasBeenSelected(true);
-  return (
-    <View style={isSelected ? styles.selectedTab : styles.hiddenTab}>
-      {hasBeenSelected && <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
-    </View>
-  );
-}
 
 export function TabsScreen({ navigation, route }: ScreenProps<'Tabs'>): ReactElement {
   const { tab: selectedTab, historyScenarioId } = route.params;
@@ -41,18 +30,25 @@ export function TabsScreen({ navigation, route }: ScreenProps<'Tabs'>): ReactEle
   return (
     <GradientBackground>
       <BlurScope bars={<CapsuleTabBar selectedTab={selectedTab} onSelect={(tab) => navigation.setParams({ tab })} />}>
-        <LazyTab isSelected={selectedTab === 'home'}>
-          <HomeScreen />
-        </LazyTab>
-        <LazyTab isSelected={selectedTab === 'history'}>
-          <HistoryScreen
-            requestedScenarioId={historyScenarioId}
-            onSelectScenario={(scenarioId) => navigation.setParams({ historyScenarioId: scenarioId })}
-          />
-        </LazyTab>
-        <LazyTab isSelected={selectedTab === 'settings'}>
-          <SettingsScreen />
-        </LazyTab>
+        {/* Only Home stays mounted: a hidden FlashList measures as empty, and loads every page. */}
+        <View style={selectedTab === 'home' ? styles.selectedTab : styles.hiddenTab}>
+          <ScreenErrorBoundary>
+            <HomeScreen />
+          </ScreenErrorBoundary>
+        </View>
+        {selectedTab === 'history' && (
+          <ScreenErrorBoundary>
+            <HistoryScreen
+              requestedScenarioId={historyScenarioId}
+              onSelectScenario={(scenarioId) => navigation.setParams({ historyScenarioId: scenarioId })}
+            />
+          </ScreenErrorBoundary>
+        )}
+        {selectedTab === 'settings' && (
+          <ScreenErrorBoundary>
+            <SettingsScreen />
+          </ScreenErrorBoundary>
+        )}
       </BlurScope>
     </GradientBackground>
   );

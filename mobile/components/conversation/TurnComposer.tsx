@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { BlurSurface } from '@/components/layout/BlurSurface';
 import { PulsingDot } from '@/components/ui/PulsingDot';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { ThemedTextInput } from '@/components/ui/ThemedTextInput';
-import { MIN_TARGET_SIZE, SPACING, TEXT_STYLES } from '@/theme';
+import { MAX_BAR_FONT_SCALE, MIN_TARGET_SIZE, SPACING, TEXT_STYLES } from '@/theme';
 
 const MAX_VISIBLE_LINE_COUNT = 4;
 const INPUT_PADDING = (MIN_TARGET_SIZE - TEXT_STYLES.body.lineHeight) / 2;
@@ -33,6 +33,9 @@ export function TurnComposer({
 }: TurnComposerProps): ReactElement {
   const isEditing = text !== '' && !isRecording;
   const isIdle = text === '' && !isRecording;
+  const lineHeight = TEXT_STYLES.body.lineHeight * Math.min(useWindowDimensions().fontScale, MAX_BAR_FONT_SCALE);
+  // iOS does not measure the input again when its value is cleared, so maxHeight shrinks it.
+  const maxHeight = (text === '' ? 1 : MAX_VISIBLE_LINE_COUNT) * lineHeight + 2 * INPUT_PADDING;
 
   return (
     <BlurSurface style={styles.capsule}>
@@ -48,13 +51,24 @@ export function TurnComposer({
         value={text}
         placeholder={isRecording ? 'Listening…' : placeholder}
         onChangeText={onChangeText}
-        style={[styles.input, isIdle && styles.inputWithoutLeadingButton]}
+        style={[styles.input, isIdle && styles.inputWithoutLeadingButton, { maxHeight }]}
       />
       {isIdle && (
         <RoundButton label="Say it out loud" icon="mic" fill="accentFill" hasMountDelay onPress={onStartRecording} />
       )}
-      {isRecording && <RoundButton label="Stop recording" icon="square" fill="dangerFill" onPress={onStopRecording} />}
-      {isEditing && <RoundButton label="Send" icon="arrow-up" fill="accentFill" disabled={!canSend} onPress={onSend} />}
+      {isRecording && (
+        <RoundButton label="Stop recording" icon="square" fill="dangerFill" hasMountDelay onPress={onStopRecording} />
+      )}
+      {isEditing && (
+        <RoundButton
+          label="Send"
+          icon="arrow-up"
+          fill="accentFill"
+          hasMountDelay
+          disabled={!canSend}
+          onPress={onSend}
+        />
+      )}
     </BlurSurface>
   );
 }
@@ -64,7 +78,6 @@ const styles = StyleSheet.create({
   input: {
     flex: 1,
     minHeight: MIN_TARGET_SIZE,
-    maxHeight: MAX_VISIBLE_LINE_COUNT * TEXT_STYLES.body.lineHeight + 2 * INPUT_PADDING,
     paddingTop: INPUT_PADDING,
     paddingBottom: INPUT_PADDING,
     paddingRight: SPACING.sm,

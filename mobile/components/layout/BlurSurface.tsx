@@ -51,6 +51,7 @@ export function BlurSurface({ style, children, ...viewProps }: ViewProps): React
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  surface: { borderRadius: RADII.sheet },
+  // zIndex creates a stacking context. Without one, the native renderer moves `blur` behind the whole screen.
+  surface: { zIndex: 0, borderRadius: RADII.sheet },
   blur: { zIndex: -1, overflow: 'hidden', borderRadius: RADII.sheet },
 });

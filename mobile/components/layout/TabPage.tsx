@@ -20,7 +20,7 @@ interface TabPageProps {
   children(scrollProps: ScrollProps, heading: ReactElement): ReactNode;
 }
 
-/** A tab, whose large title gives way to a compact one on scroll, and whose content scrolls under the tab bar. */
+/** A tab, whose large title is replaced by a compact one on scroll, and whose content scrolls under the tab bar. */
 export function TabPage({ title, subtitle, children }: TabPageProps): ReactElement {
   const { top, bottom } = useBarInsets();
   const [isScrolled, setIsScrolled] = useState(false);

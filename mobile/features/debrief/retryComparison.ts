@@ -3,15 +3,15 @@ import { isSameLine } from '@forthright/core';
 import { getNewUserTurns } from '@/features/conversation/turnRules';
 import type { AttemptDetail, Turn } from '@/types/attempt';
 
-export interface Exchange {
+export interface TurnPair {
   userTurn: Turn;
   /** Undefined when the attempt ended before the counterpart answered. */
   reaction: Turn | undefined;
 }
 
 export interface RetryComparison {
-  before: Exchange;
-  after: Exchange;
+  before: TurnPair;
+  after: TurnPair;
 }
 
 /** Compares the first new user turn that differs from the parent's or, when none differs, the first new one. */

@@ -1,5 +1,7 @@
 import type { Entitlement, Offer, PlanId } from '@/types/subscription';
 
+export const STORE_READ_TIMEOUT_MS = 15_000;
+
 /** `error` is the store's message, which the Paywall displays. */
 export type PurchaseResult = 'success' | 'cancelled' | 'pending' | { error: string };
 

@@ -1,6 +1,7 @@
 import { FREE_ENTITLEMENT } from '@/types/subscription';
 
-import { createStoreBilling, STORE_READ_TIMEOUT_MS } from './createStoreBilling';
+import { STORE_READ_TIMEOUT_MS } from './Billing';
+import { createStoreBilling } from './createStoreBilling';
 import { PURCHASE_ERROR_MESSAGES } from './purchaseErrors';
 import { PRODUCT_IDS } from './storeProducts';
 

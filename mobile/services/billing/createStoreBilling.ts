@@ -2,14 +2,11 @@ import type { StoreBillingModule, StoreError, StoreOffer, StorePurchase, StoreRe
 import { PLAN_IDS, type Entitlement, type Offer, type PlanId } from '@/types/subscription';
 import { rejectAfterTimeout } from '@/utils/rejectAfterTimeout';
 
-import type { Billing, PurchaseResult } from './Billing';
+import { STORE_READ_TIMEOUT_MS, type Billing, type PurchaseResult } from './Billing';
 import { getResultForStoreError, PURCHASE_ERROR_MESSAGES } from './purchaseErrors';
 import { selectOffer } from './storeOffers';
 import { PRODUCT_IDS } from './storeProducts';
 import { deriveEntitlement, derivePurchaseResult, getUnacknowledgedTokens } from './storePurchases';
-
-/** Play Billing's connection can stall without a callback. Requests that wait for the user have no timeout. */
-export const STORE_READ_TIMEOUT_MS = 20_000;
 
 class StoreRequestError extends Error {
   constructor(readonly storeError: StoreError) {

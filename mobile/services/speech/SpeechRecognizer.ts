@@ -18,7 +18,7 @@ export interface SpeechListener {
 }
 
 export interface SpeechSession {
-  /** Stops the microphone. The listener still receives the final transcript, then onEnd. */
+  /** Stops the microphone. The listener still receives the final transcript, then onEnd. Ignored during the permission prompt. */
   stop(): void;
   /** Stops the microphone. The listener receives no further call. */
   abort(): void;

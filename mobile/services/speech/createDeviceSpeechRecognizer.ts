@@ -1,16 +1,26 @@
-import type { DeviceSpeechDependencies, SpeechModule } from './deviceSpeechDependencies';
+import type { DeviceSpeechDependencies } from './deviceSpeechDependencies';
 import { canEnforceOnDeviceRecognition, findOnDeviceLocale, requestModelDownload } from './onDeviceModel';
 import type { SpeechErrorCode, SpeechListener, SpeechRecognizer, SpeechSession } from './SpeechRecognizer';
 import { startRecording, type Recording } from './startRecording';
 
 /** The device has one native recognizer, so starting a session stops the previous one. */
 export function createDeviceSpeechRecognizer(dependencies: DeviceSpeechDependencies): SpeechRecognizer {
+  const { speechModule } = dependencies;
   let latestSession: SpeechSession | null = null;
   let latestRecording: Recording | null = null;
 
   function startSession(listener: SpeechListener): SpeechSession {
     let status: 'active' | 'stopping' | 'closed' = 'active';
     let recording: Recording | null = null;
+    let isPromptVisible = false;
+
+    async function ensureMicrophonePermission(): Promise<boolean> {
+      if ((await speechModule.getMicrophonePermissionsAsync()).granted) return true;
+      isPromptVisible = true;
+      const { granted } = await speechModule.requestMicrophonePermissionsAsync();
+      isPromptVisible = false;
+      return granted;
+    }
 
     async function runSession(): Promise<SpeechErrorCode | null> {
       if (!canEnforceOnDeviceRecognition(dependencies)) return 'unsupported';
@@ -20,7 +30,7 @@ export function createDeviceSpeechRecognizer(dependencies: DeviceSpeechDependenc
       if (status !== 'active') return null;
       if (!locale) return requestModelDownload(dependencies);
 
-      const isGranted = await ensureMicrophonePermission(dependencies.speechModule);
+      const isGranted = await ensureMicrophonePermission();
       if (status !== 'active') return null;
       if (!isGranted) return 'permissionDenied';
 
@@ -40,12 +50,13 @@ export function createDeviceSpeechRecognizer(dependencies: DeviceSpeechDependenc
     }
 
     function stopSession(): void {
-      if (status !== 'active') return;
+      // Android's prompt pauses the activity, so AppState reports `background` and the caller requests a stop.
+      if (status !== 'active' || isPromptVisible) return;
       status = 'stopping';
       if (recording) {
         recording.stop();
       } else {
-        // runSession can be waiting on the permission prompt, for an unbounded time.
+        // runSession can be waiting on a native call, for an unbounded time.
         setTimeout(() => emitEnd(null), 0);
       }
     }
@@ -63,10 +74,4 @@ export function createDeviceSpeechRecognizer(dependencies: DeviceSpeechDependenc
   }
 
   return { startSession };
-}
-
-async function ensureMicrophonePermission(speechModule: SpeechModule): Promise<boolean> {
-  // On Android a request can pause the activity even when it shows no prompt, and AppState then reports `background`.
-  if ((await speechModule.getMicrophonePermissionsAsync()).granted) return true;
-  return (await speechModule.requestMicrophonePermissionsAsync()).granted;
 }

@@ -15,7 +15,7 @@ import type { Exchange } from '../hooks/useExchange';
 import type { ScriptStep } from '../scripted/scriptGraph';
 import { isAwaitingReply } from '../turnRules';
 
-/** Leaves room for the tray when large text makes the last line very tall. */
+/** Limits reservedHeight to this share of windowHeight, so that the tray stays visible with large text. */
 const MAX_RESERVED_WINDOW_SHARE = 0.56;
 
 interface ConversationTranscriptProps {

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 
-import { showDialog } from '@/components/layout/dialogs';
+import { confirmDestructiveAction, showDialog } from '@/components/layout/dialogs';
 import { deleteAttempt } from '@/features/history/deletion';
 import { useAction, type Action } from '@/hooks/useAction';
 import { useStoredWrite } from '@/hooks/useDatabase';
@@ -10,11 +10,16 @@ import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { markAttemptEnded, updateDraft } from '@/services/database/attemptRepository';
 import type { AttemptDetail } from '@/types/attempt';
 
-import { isTurnCapReached } from '../turnRules';
+import { isConversationOver, isTurnCapReached } from '../turnRules';
 import type { DraftStore } from './useDraft';
 
 const LEAVE_MESSAGE = 'Save it to pick up where you left off.';
 const COUNTED_LEAVE_MESSAGE = `${LEAVE_MESSAGE} Discarding doesn't give the free run back.`;
+const UNSENT_LINE_DIALOG = {
+  title: 'End without sending?',
+  message: "The line you typed hasn't been sent, and won't be kept.",
+  confirmLabel: 'End anyway',
+};
 
 /** Returns the action that ends an attempt and replaces the current screen with its debrief. */
 export function useEndAction(attemptId: string): Action {
@@ -53,5 +58,8 @@ export function useConversationExit({ attempt, turns }: AttemptDetail, draftStor
     if (isAtTurnCap) endAttempt();
   }, [isAtTurnCap]);
 
-  return endAction;
+  return useAction(async () => {
+    const hasUnsentLine = !isConversationOver(turns) && draftStore.getState().trim() !== '';
+    if (!hasUnsentLine || (await confirmDestructiveAction(UNSENT_LINE_DIALOG))) endAction.run();
+  });
 }

@@ -71,7 +71,8 @@ export function useExchange(
     const choiceTag = scriptNode ? await resolveChoiceTag(scriptNode, text) : null;
     if (choiceTag === undefined) return null;
     const updatedDetail = await storeInput({ text, choiceTag, remainingDraft: '' });
-    draftStore.setState('');
+    // Text that was typed during the write stays in the composer.
+    draftStore.setState((draft) => (draft.startsWith(text) ? draft.slice(text.length).trimStart() : ''));
     return updatedDetail;
   }
 

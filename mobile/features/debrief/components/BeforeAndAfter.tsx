@@ -8,21 +8,21 @@ import type { Tone } from '@/theme';
 import type { AttemptDetail } from '@/types/attempt';
 import { formatQuote } from '@/utils/formatting';
 
-import { findRetryComparison, type Exchange } from '../retryComparison';
+import { findRetryComparison, type TurnPair } from '../retryComparison';
 
-interface ExchangeCellProps {
+interface TurnPairCellProps {
   caption: string;
   tone: Tone;
-  exchange: Exchange;
+  turnPair: TurnPair;
   personaName: string;
 }
 
-function ExchangeCell({
+function TurnPairCell({
   caption,
   tone,
-  exchange: { userTurn, reaction },
+  turnPair: { userTurn, reaction },
   personaName,
-}: ExchangeCellProps): ReactElement {
+}: TurnPairCellProps): ReactElement {
   return (
     <GroupedCell>
       <QuotedLine caption={caption} text={userTurn.text} tone={tone} />
@@ -49,13 +49,13 @@ export function BeforeAndAfter({
   const { personaName } = retry.scenario;
   return (
     <GroupedList title="Before and after">
-      <ExchangeCell
+      <TurnPairCell
         caption="Last time you said"
         tone="secondary"
-        exchange={comparison.before}
+        turnPair={comparison.before}
         personaName={personaName}
       />
-      <ExchangeCell caption="This time you said" tone="accent" exchange={comparison.after} personaName={personaName} />
+      <TurnPairCell caption="This time you said" tone="accent" turnPair={comparison.after} personaName={personaName} />
     </GroupedList>
   );
 }

@@ -17,7 +17,7 @@ export function useGatedAction<Parameters extends unknown[]>(
       await handler(...parameters);
     } catch (error) {
       if (!(error instanceof AccessDeniedError)) throw error;
-      // The displayed access can be older than the denial, and the Paywall closes while it says Pro.
+      // The displayed access can be older than the denial.
       invalidateStoredQueries(queryClient);
       navigation.navigate('Paywall');
     }

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import type { InlineMessageProps } from '@/components/ui/InlineMessage';
 import { useAction, type Action } from '@/hooks/useAction';
 import { useServices } from '@/hooks/useServices';
-import type { PurchaseResult } from '@/services/billing/Billing';
+import { STORE_READ_TIMEOUT_MS, type PurchaseResult } from '@/services/billing/Billing';
 import { showNotice } from '@/store/noticeStore';
 import type { Offer, PlanId } from '@/types/subscription';
 import { rejectAfterTimeout } from '@/utils/rejectAfterTimeout';
@@ -12,7 +12,6 @@ import { rejectAfterTimeout } from '@/utils/rejectAfterTimeout';
 import { STORE_UNREACHABLE_MESSAGE } from '../subscriptionText';
 import { useEntitlementCache } from './useEntitlementSync';
 
-const STORE_READ_TIMEOUT_MS = 15_000;
 const PENDING_MESSAGE =
   'Your purchase is waiting for approval or payment. Pro unlocks as soon as the store confirms it.';
 const UNCONFIRMED_MESSAGE = "The store hasn't confirmed your subscription yet. Try Restore purchases in a moment.";

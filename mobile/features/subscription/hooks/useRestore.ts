@@ -13,8 +13,8 @@ export function useRestore(): Action {
   const { billing } = useServices();
   const cacheRead = useEntitlementCache();
   return useAction(async () => {
-    // The cached read starts after the sign-in prompt, so that a foreground read during the prompt does not supersede it.
-    const restoredEntitlement = billing.restore().then(() => cacheRead(billing.getEntitlement()));
+    // The result counts as read on arrival, so that a foreground read during the sign-in prompt does not supersede it.
+    const restoredEntitlement = billing.restore().then((entitlement) => cacheRead(Promise.resolve(entitlement)));
     const { isPro } = await rejectAfterTimeout(restoredEntitlement, RESTORE_TIMEOUT_MS);
     if (isPro) showNotice('Your Pro subscription is restored.', 'success');
     else showNotice('This store account has no active subscription.', 'accent');
