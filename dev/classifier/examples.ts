@@ -17,7 +17,7 @@ export interface Example {
   isScriptLine: boolean;
 }
 
-/** Parses one example per line. A `[label phase]` header applies to the lines below it; without a phase, they rotate. */
+/** A `[label phase]` header applies to the lines below it. Under a `[label]` header, lines cycle through PHASES. */
 export function parseTrainingLines(fileName: string, content: string): Example[] {
   const examples: Example[] = [];
   let header: string[] = [];
@@ -28,8 +28,9 @@ export function parseTrainingLines(fileName: string, content: string): Example[]
       const [labelName, phaseName = PHASES[examples.length % PHASES.length]] = header;
       const label = LABELS.find((candidate) => candidate === labelName);
       const phase = PHASES.find((candidate) => candidate === phaseName);
-      if (!label || !phase)
+      if (!label || !phase) {
         throw new Error(`${fileName}: header [${header.join(' ')}] is invalid; expected [label phase]`);
+      }
       examples.push({ text, phase, label, fileName, isScriptLine: false });
     }
   }

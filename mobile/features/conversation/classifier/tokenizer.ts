@@ -54,7 +54,6 @@ const SPELLINGS: Record<string, string> = {
   'sort of': 'sorta',
   'never mind': 'nevermind nvm',
   'i do not know': 'idk dunno',
-  a: 'an',
   about: 'abt',
   are: 'r',
   because: 'bc cuz coz',
