@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { useTheme } from '@/hooks/useTheme';
 
-const FADE_HEIGHT = 16;
+export const FADE_HEIGHT = 16;
 
 /** Hides content that scrolls into the top `coveredHeight` points, where it would collide with the status bar. */
 export function TopEdgeFade({ coveredHeight }: { coveredHeight: number }): ReactElement {

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 
-import { ChoiceList } from '@/components/conversation/ChoiceList';
+import { ChoiceTray } from '@/components/conversation/ChoiceTray';
 import { PHASE_INDICATOR_HEIGHT, PhaseIndicator } from '@/components/conversation/PhaseIndicator';
 import { BlurScope } from '@/components/layout/BlurSurface';
 import { GradientBackground } from '@/components/layout/GradientBackground';
 import { HEADER_HEIGHT } from '@/components/layout/HeaderCapsule';
-import { TopEdgeFade } from '@/components/layout/TopEdgeFade';
+import { FADE_HEIGHT, TopEdgeFade } from '@/components/layout/TopEdgeFade';
 import { CapsuleButton } from '@/components/ui/CapsuleButton';
 import { InlineMessage } from '@/components/ui/InlineMessage';
 import { useSettings } from '@/features/settings/hooks/useSettings';
@@ -52,10 +52,11 @@ export function ConversationView({ detail }: { detail: AttemptDetail }): ReactEl
   const isCounterpartTyping = attempt.mode === 'live' && exchange.isPending && isAwaitingReply(turns);
   const remainingUserTurnCount = getRemainingUserTurnCount(turns);
   const headerBottom = top + HEADER_HEIGHT + SPACING.sm;
+  const topInset = isKeyboardOpen ? headerBottom : headerBottom + PHASE_INDICATOR_HEIGHT + SPACING.sm;
 
   const bars = (
     <>
-      <TopEdgeFade coveredHeight={isKeyboardOpen ? top : headerBottom} />
+      <TopEdgeFade coveredHeight={topInset - FADE_HEIGHT} />
       <ConversationHeader detail={detail} isCounterpartTyping={isCounterpartTyping} />
       {!isKeyboardOpen && (
         <PhaseIndicator
@@ -89,24 +90,16 @@ export function ConversationView({ detail }: { detail: AttemptDetail }): ReactEl
             exchange={exchange}
             latestTypedStep={position?.latestTypedStep ?? null}
             isCounterpartTyping={isCounterpartTyping}
-            topInset={isKeyboardOpen ? headerBottom : headerBottom + PHASE_INDICATOR_HEIGHT + SPACING.sm}
+            topInset={topInset}
             isTrayVisible={isTrayVisible}
           />
           {isToolbarVisible && <ConversationToolbar detail={detail} onEnd={endAction.run} />}
           {isTrayVisible && (
-            <ScrollView
+            <ChoiceTray
               key={position.node.id}
-              keyboardShouldPersistTaps="handled"
-              persistentScrollbar
-              style={styles.tray}
-              contentContainerStyle={styles.trayContent}
-            >
-              <ChoiceList
-                label="Suggested replies"
-                choices={shuffleChoices(position.node, attempt.id)}
-                onSelect={exchange.sendChoice}
-              />
-            </ScrollView>
+              choices={shuffleChoices(position.node, attempt.id)}
+              onSelect={exchange.sendChoice}
+            />
           )}
         </BlurScope>
       </KeyboardAvoidingView>
@@ -117,7 +110,5 @@ export function ConversationView({ detail }: { detail: AttemptDetail }): ReactEl
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   phaseIndicator: { position: 'absolute', left: SPACING.md, right: SPACING.md },
-  tray: { flexGrow: 0 },
-  trayContent: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
   footer: { gap: SPACING.xs, paddingHorizontal: SPACING.md },
 });
