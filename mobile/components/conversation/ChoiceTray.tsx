@@ -8,6 +8,10 @@ import type { ScriptChoice } from '@/types/script';
 
 import { ChoiceList } from './ChoiceList';
 
+const MIN_HEIGHT = 2 * MIN_TARGET_SIZE;
+/** Far above the transcript's factor of 1, so that the transcript shrinks only once the tray is at MIN_HEIGHT. */
+const SHRINK_FACTOR = 1000;
+
 interface ChoiceTrayProps {
   choices: readonly ScriptChoice[];
   onSelect(choice: ScriptChoice): void;
@@ -41,7 +45,7 @@ export function ChoiceTray({ choices, onSelect }: ChoiceTrayProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  tray: { flexShrink: 1 },
+  tray: { flexShrink: SHRINK_FACTOR, minHeight: MIN_HEIGHT },
   scrollView: { flexGrow: 0 },
   content: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
   hint: { position: 'absolute', right: SPACING.xl, bottom: SPACING.xs, pointerEvents: 'none' },

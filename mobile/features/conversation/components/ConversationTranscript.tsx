@@ -1,5 +1,5 @@
 import { useRef, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { TurnBubble, TypingBubble } from '@/components/conversation/TurnBubble';
 import { CapsuleButton } from '@/components/ui/CapsuleButton';
@@ -15,9 +15,6 @@ import type { Exchange } from '../hooks/useExchange';
 import type { ScriptStep } from '../scripted/scriptGraph';
 import { isAwaitingReply } from '../turnRules';
 
-/** Limits reservedHeight to this share of windowHeight, so that the tray stays visible with large text. */
-const MAX_RESERVED_WINDOW_SHARE = 0.56;
-
 interface ConversationTranscriptProps {
   detail: AttemptDetail;
   exchange: Exchange;
@@ -25,23 +22,20 @@ interface ConversationTranscriptProps {
   isCounterpartTyping: boolean;
   /** The height of the bars that float over the top of the transcript. */
   topInset: number;
-  /** When true, the transcript keeps enough height for its last line, and the tray shrinks. */
-  isTrayVisible: boolean;
 }
 
+/** Reserves the height of its last turn, and grows into the height that its siblings leave. */
 export function ConversationTranscript({
   detail: { scenario, turns },
   exchange,
   latestTypedStep,
   isCounterpartTyping,
   topInset,
-  isTrayVisible,
 }: ConversationTranscriptProps): ReactElement {
   const { personaName } = scenario;
   const scrollView = useRef<ScrollView>(null);
-  const windowHeight = useWindowDimensions().height;
   const [lastTurnHeight, handleLastTurnLayout] = useMeasuredSize('height');
-  const reservedHeight = Math.min(topInset + lastTurnHeight + SPACING.sm, windowHeight * MAX_RESERVED_WINDOW_SHARE);
+  const reservedHeight = topInset + lastTurnHeight + SPACING.sm;
   const lastTurn = turns.at(-1);
   useAnnouncement(lastTurn?.speaker === 'counterpart' ? `${personaName}: ${lastTurn.text}` : undefined);
 
@@ -57,7 +51,7 @@ export function ConversationTranscript({
       keyboardShouldPersistTaps="handled"
       onContentSizeChange={scrollToEnd}
       onLayout={scrollToEnd}
-      style={[styles.scrollView, isTrayVisible && { minHeight: reservedHeight }]}
+      style={{ height: reservedHeight }}
       contentContainerStyle={[styles.content, { paddingTop: topInset }]}
     >
       {turns.length === 0 && (
@@ -88,7 +82,6 @@ export function ConversationTranscript({
 }
 
 const styles = StyleSheet.create({
-  scrollView: { flex: 1, flexBasis: 0 },
   content: {
     flexGrow: 1,
     justifyContent: 'flex-end',

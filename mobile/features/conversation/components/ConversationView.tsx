@@ -91,7 +91,6 @@ export function ConversationView({ detail }: { detail: AttemptDetail }): ReactEl
             latestTypedStep={position?.latestTypedStep ?? null}
             isCounterpartTyping={isCounterpartTyping}
             topInset={topInset}
-            isTrayVisible={isTrayVisible}
           />
           {isToolbarVisible && <ConversationToolbar detail={detail} onEnd={endAction.run} />}
           {isTrayVisible && (
