@@ -24,7 +24,7 @@ export type FakeBilling = Billing & {
 };
 
 export const FAKE_PURCHASE_FAILED_MESSAGE = 'Your payment method was declined.';
-export const FAKE_STORE_UNREACHABLE_MESSAGE = 'Cannot connect to the store.';
+const FAKE_STORE_UNREACHABLE_MESSAGE = 'Cannot connect to the store.';
 
 const TRIAL_DAY_COUNT = 7;
 const PERIOD_MONTH_COUNTS: Record<PlanId, number> = { yearly: 12, monthly: 1 };

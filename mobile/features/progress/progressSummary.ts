@@ -4,7 +4,7 @@ import { isPhaseReached } from '@/features/debrief/debriefSummary';
 import type { Turn } from '@/types/attempt';
 
 /** A claim needs this many attempts, and this many observations of its phase or tactic. */
-export const MIN_SAMPLE_COUNT = 3;
+const MIN_SAMPLE_COUNT = 3;
 const MIN_TREND_ATTEMPT_COUNT = 4;
 const MIN_TREND_CHANGE_POINTS = 5;
 const MIN_SOFT_ANSWER_COUNT = 2;

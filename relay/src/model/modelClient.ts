@@ -8,7 +8,7 @@ import type { ModelTask } from './ModelTask';
 import type { RelayConfig } from '../config';
 
 /** Shorter than the app's 20 s, so that the app receives the 504. */
-export const MODEL_TIMEOUT_MS = 18_000;
+const MODEL_TIMEOUT_MS = 18_000;
 const MAX_RESPONSE_BYTES = 1024 * 1024;
 
 /** Sends one model request and returns the validated output, or rejects with an HttpError. */

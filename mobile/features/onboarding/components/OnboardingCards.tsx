@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconTile } from '@/components/ui/ColorTile';
+import { PanelHeading } from '@/components/ui/PanelHeading';
 import { RoundedPanel } from '@/components/ui/RoundedPanel';
 import type { IconName } from '@/components/ui/ThemedIcon';
-import { ThemedText } from '@/components/ui/ThemedText';
 import { SPACING, type TileColor } from '@/theme';
 
 const CARDS: readonly { icon: IconName; color: TileColor; title: string; text: string }[] = [
@@ -32,16 +32,8 @@ export function OnboardingCards(): ReactElement {
   return (
     <View style={styles.list}>
       {CARDS.map(({ icon, color, title, text }) => (
-        <RoundedPanel key={title} style={styles.card}>
-          <IconTile icon={icon} color={color} size="large" />
-          <View style={styles.text}>
-            <ThemedText role="heading" variant="title3">
-              {title}
-            </ThemedText>
-            <ThemedText variant="subhead" color="secondary">
-              {text}
-            </ThemedText>
-          </View>
+        <RoundedPanel key={title}>
+          <PanelHeading leading={<IconTile icon={icon} color={color} size="large" />} title={title} subtitle={text} />
         </RoundedPanel>
       ))}
     </View>
@@ -50,6 +42,4 @@ export function OnboardingCards(): ReactElement {
 
 const styles = StyleSheet.create({
   list: { gap: SPACING.md },
-  card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
-  text: { flex: 1, gap: 2 },
 });
