@@ -8,6 +8,8 @@ import { WrappingRow } from '@/components/ui/WrappingRow';
 import { useTheme } from '@/hooks/useTheme';
 import { RADII } from '@/theme';
 
+import { AxisLabels } from './AxisLabels';
+
 const THUMB_SIZE = 20;
 
 interface ReadOnlySliderProps {
@@ -36,14 +38,7 @@ export function ReadOnlySlider({ label, score, minLabel, maxLabel }: ReadOnlySli
         <View style={[styles.thumb, thumbColors]} />
         <View style={{ flexGrow: MAX_SCORE - score }} />
       </View>
-      <WrappingRow justifyContent="space-between">
-        <ThemedText variant="footnote" color="secondary">
-          {minLabel}
-        </ThemedText>
-        <ThemedText variant="footnote" color="secondary">
-          {maxLabel}
-        </ThemedText>
-      </WrappingRow>
+      <AxisLabels minLabel={minLabel} maxLabel={maxLabel} />
     </GroupedCell>
   );
 }

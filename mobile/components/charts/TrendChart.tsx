@@ -3,11 +3,11 @@ import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Circle, Polygon, Polyline, Svg, Text } from 'react-native-svg';
 
-import { ThemedText } from '@/components/ui/ThemedText';
-import { WrappingRow } from '@/components/ui/WrappingRow';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { useTheme } from '@/hooks/useTheme';
 import { SPACING, TEXT_STYLES } from '@/theme';
+
+import { AxisLabels } from './AxisLabels';
 
 const HEIGHT = 132;
 const PLOT_TOP = 24;
@@ -65,14 +65,7 @@ export function TrendChart({ label, scores }: TrendChartProps): ReactElement {
           </Fragment>
         ))}
       </Svg>
-      <WrappingRow justifyContent="space-between">
-        <ThemedText variant="footnote" color="secondary">
-          Earlier
-        </ThemedText>
-        <ThemedText variant="footnote" color="secondary">
-          Latest
-        </ThemedText>
-      </WrappingRow>
+      <AxisLabels minLabel="Earlier" maxLabel="Latest" />
     </View>
   );
 }
