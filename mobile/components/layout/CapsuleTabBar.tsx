@@ -9,7 +9,6 @@ import { useBarInsets } from '@/hooks/useBarInsets';
 import { useTheme } from '@/hooks/useTheme';
 import { RADII, SPACING, SPRINGS, TAB_BAR_HEIGHT, TAB_BAR_INSET } from '@/theme';
 import type { TabName } from '@/types/navigation';
-import { playSelectionHaptic } from '@/utils/haptics';
 
 import { BlurSurface } from './BlurSurface';
 
@@ -31,11 +30,6 @@ export function CapsuleTabBar({ selectedTab, onSelect }: CapsuleTabBarProps): Re
   const pillIndex = useDerivedValue(() => withSpring(selectedIndex, SPRINGS.slide));
   const pillStyle = useAnimatedStyle(() => ({ transform: [{ translateX: `${pillIndex.get() * 100}%` }] }));
 
-  function handlePress(tab: TabName): void {
-    playSelectionHaptic();
-    onSelect(tab);
-  }
-
   return (
     <BlurSurface style={[styles.bar, { bottom }]}>
       <View role="tablist" style={styles.row}>
@@ -49,7 +43,8 @@ export function CapsuleTabBar({ selectedTab, onSelect }: CapsuleTabBarProps): Re
               role="tab"
               aria-label={label}
               aria-selected={isSelected}
-              onPress={() => handlePress(name)}
+              hasSelectionHaptic
+              onPress={() => onSelect(name)}
               style={styles.tab}
             >
               <ThemedIcon name={icon} size={22} color={color} />

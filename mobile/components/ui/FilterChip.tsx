@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '@/hooks/useTheme';
 import { RADII, SPACING } from '@/theme';
-import { playSelectionHaptic } from '@/utils/haptics';
 
 import { SpringPressable } from './SpringPressable';
 import { ThemedText } from './ThemedText';
@@ -21,17 +20,13 @@ export function FilterChip({ label, count, isSelected, onSelect }: FilterChipPro
     ? { backgroundColor: palette.accentFill }
     : { backgroundColor: palette.cardFill, boxShadow: palette.cardShadow };
 
-  function handlePress(): void {
-    playSelectionHaptic();
-    onSelect();
-  }
-
   return (
     <SpringPressable
       role="radio"
       aria-checked={isSelected}
       aria-label={count === undefined ? label : `${label}, ${count}`}
-      onPress={handlePress}
+      hasSelectionHaptic
+      onPress={onSelect}
     >
       <View style={[styles.chip, surfaceStyle]}>
         <ThemedText variant="subheadStrong" color={isSelected ? 'onFill' : 'primary'}>

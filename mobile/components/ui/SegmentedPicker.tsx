@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '@/hooks/useTheme';
 import { RADII, SPACING } from '@/theme';
-import { playSelectionHaptic } from '@/utils/haptics';
 
 import { SpringPressable } from './SpringPressable';
 import { ThemedText } from './ThemedText';
@@ -25,11 +24,6 @@ export function SegmentedPicker<Value extends string | number>({
 }: SegmentedPickerProps<Value>): ReactElement {
   const { palette } = useTheme();
 
-  function handlePress(value: Value): void {
-    playSelectionHaptic();
-    onSelect(value);
-  }
-
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, { backgroundColor: palette.tint.secondary }]}>
       {values.map((value) => {
@@ -39,7 +33,8 @@ export function SegmentedPicker<Value extends string | number>({
             key={value}
             role="radio"
             aria-checked={isSelected}
-            onPress={() => handlePress(value)}
+            hasSelectionHaptic
+            onPress={() => onSelect(value)}
             style={styles.segment}
           >
             <View

@@ -4,6 +4,7 @@ import Animated, { interpolate, useAnimatedStyle, useSharedValue, withSpring } f
 
 import { useHasDelayElapsed } from '@/hooks/useHasDelayElapsed';
 import { DISABLED_OPACITY, MIN_TARGET_SIZE, SPRINGS } from '@/theme';
+import { playSelectionHaptic } from '@/utils/haptics';
 
 const DOUBLE_TAP_INTERVAL_MS = 300;
 
@@ -17,6 +18,7 @@ export interface PressProps {
 }
 
 interface SpringPressableProps extends PressProps, Omit<PressableProps, keyof PressProps | 'style'> {
+  hasSelectionHaptic?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -24,6 +26,7 @@ export function SpringPressable({
   onPress,
   disabled = false,
   hasMountDelay = false,
+  hasSelectionHaptic = false,
   style,
   ...pressableProps
 }: SpringPressableProps): ReactElement {
@@ -34,11 +37,16 @@ export function SpringPressable({
     transform: [{ scale: interpolate(pressProgress.get(), [0, 1], [1, 0.97]) }],
   }));
 
+  function handlePress(): void {
+    if (hasSelectionHaptic) playSelectionHaptic();
+    onPress();
+  }
+
   return (
     <AnimatedPressable
       role="button"
       disabled={disabled || !hasDelayElapsed}
-      onPress={() => onPress()}
+      onPress={handlePress}
       onPressIn={() => pressProgress.set(withSpring(1, SPRINGS.press))}
       onPressOut={() => pressProgress.set(withSpring(0, SPRINGS.press))}
       style={[styles.target, style, pressStyle]}

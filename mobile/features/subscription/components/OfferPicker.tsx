@@ -10,7 +10,6 @@ import { useTheme } from '@/hooks/useTheme';
 import { RADII, SPACING } from '@/theme';
 import type { Offer, PlanId } from '@/types/subscription';
 import { joinLabels } from '@/utils/formatting';
-import { playSelectionHaptic } from '@/utils/haptics';
 
 import { formatOfferPrice, PLAN_LABELS } from '../subscriptionText';
 
@@ -22,11 +21,6 @@ interface OfferPickerProps {
 
 export function OfferPicker({ offers, selectedPlanId, onSelect }: OfferPickerProps): ReactElement {
   const { palette } = useTheme();
-
-  function handlePress(planId: PlanId): void {
-    playSelectionHaptic();
-    onSelect(planId);
-  }
 
   return (
     <View role="radiogroup" aria-label="Plan" style={styles.list}>
@@ -40,7 +34,8 @@ export function OfferPicker({ offers, selectedPlanId, onSelect }: OfferPickerPro
             role="radio"
             aria-checked={isSelected}
             aria-label={joinLabels([PLAN_LABELS[planId], formatOfferPrice(offer), trialText ?? undefined])}
-            onPress={() => handlePress(planId)}
+            hasSelectionHaptic
+            onPress={() => onSelect(planId)}
             style={[styles.offer, { backgroundColor: palette.fieldFill, borderColor }]}
           >
             <View style={styles.text}>
