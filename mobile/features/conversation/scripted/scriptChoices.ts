@@ -42,8 +42,10 @@ export function findScriptPosition(detail: AttemptDetail): ScriptPosition | null
 
 /** Orders the choices by a hash of the attempt, node and tag, so the order differs per attempt and survives a resume. */
 export function shuffleChoices(node: ScriptNode, attemptId: string): ScriptChoice[] {
-  const getSortKey = (choice: ScriptChoice): string => createNameBasedUuid(`${node.id}/${choice.tag}`, attemptId);
-  return [...node.choices].sort((first, second) => (getSortKey(first) < getSortKey(second) ? -1 : 1));
+  return node.choices
+    .map((choice) => ({ choice, sortKey: createNameBasedUuid(`${node.id}/${choice.tag}`, attemptId) }))
+    .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1))
+    .map(({ choice }) => choice);
 }
 
 function findAuthoredChoice(node: ScriptNode, text: string): ScriptChoice | undefined {
