@@ -1,4 +1,5 @@
 import type { Billing } from './billing/Billing';
+import type { BuildConfig } from './config/buildConfig';
 import type { Connectivity } from './connectivity/Connectivity';
 import type { SqlConnection } from './database/SqlConnection';
 import type { RelayClient } from './relay/RelayClient';
@@ -16,5 +17,5 @@ export interface AppServices {
   speechRecognizer: SpeechRecognizer;
   connectivity: Connectivity;
   clock: Clock;
-  buildConfig: { relayUrl: string; modelProviderName: string };
+  buildConfig: BuildConfig;
 }

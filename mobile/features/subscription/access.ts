@@ -1,6 +1,6 @@
 import { findCachedEntitlement } from '@/services/database/entitlementRepository';
 import type { SqlConnection } from '@/services/database/SqlConnection';
-import type { Attempt } from '@/types/attempt';
+import type { Attempt, AttemptMode } from '@/types/attempt';
 import type { Scenario } from '@/types/scenario';
 import { FREE_ENTITLEMENT, type Entitlement } from '@/types/subscription';
 
@@ -33,10 +33,14 @@ export function isScenarioLocked(access: Access, scenario: Scenario): boolean {
   return !access.isPro && !scenario.freeUnlocked;
 }
 
+export function isProRequired(scenario: Scenario, mode: AttemptMode): boolean {
+  return mode === 'live' || !scenario.freeUnlocked;
+}
+
 /** Decides whether a run may start or continue. Start, Resume, both retries and the first send depend on it. */
 export function isRunAllowed(access: Access, scenario: Scenario, run: RunState): boolean {
   if (access.isPro || run.countsTowardQuota) return true;
-  return scenario.freeUnlocked && run.mode === 'scripted' && access.remainingRunCount > 0;
+  return !isProRequired(scenario, run.mode) && access.remainingRunCount > 0;
 }
 
 export async function assertRunAllowed(

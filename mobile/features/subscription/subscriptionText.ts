@@ -1,10 +1,11 @@
+import { PURCHASE_ERROR_MESSAGES } from '@/services/billing/purchaseErrors';
 import type { Offer, PlanId } from '@/types/subscription';
 import { formatDate, joinLabels } from '@/utils/formatting';
 
 import type { Access } from './access';
 import { FREE_RUNS_PER_WEEK, getQuotaWeek } from './quota';
 
-export const STORE_UNREACHABLE_MESSAGE = "Couldn't reach the store. Check your connection and try again.";
+export const STORE_UNREACHABLE_MESSAGE = PURCHASE_ERROR_MESSAGES.unreachable;
 
 export const PLAN_LABELS: Record<PlanId, string> = { yearly: 'Yearly', monthly: 'Monthly' };
 const PERIOD_NOUNS: Record<PlanId, string> = { yearly: 'year', monthly: 'month' };

@@ -6,6 +6,7 @@ import { tokenizeText } from './tokenizer';
 
 export type Label = ChoiceTag | 'outOfDomain';
 
+/** Not CHOICE_TAGS: weights.json depends on this order, and a value import of core also loads Zod. */
 const TAGS: readonly ChoiceTag[] = ['clear', 'soft', 'vague', 'blaming'];
 
 /** The order of the weights of each feature. */

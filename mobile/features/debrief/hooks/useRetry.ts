@@ -1,5 +1,6 @@
 import { planRetryAttempt } from '@/features/conversation/attemptCreation';
 import { useRunLauncher } from '@/features/conversation/hooks/useRunLauncher';
+import { isProRequired } from '@/features/subscription/access';
 import { useAccess } from '@/features/subscription/hooks/useAccess';
 import type { DebriefedAttemptDetail } from '@/types/attempt';
 
@@ -13,8 +14,7 @@ export interface Retry {
 export function useRetry(parent: DebriefedAttemptDetail): Retry {
   const { isPro, remainingRunCount } = useAccess();
   const { startRun } = useRunLauncher();
-  const needsPro = parent.attempt.mode === 'live' || !parent.scenario.freeUnlocked;
-  const freeCostText = needsPro
+  const freeCostText = isProRequired(parent.scenario, parent.attempt.mode)
     ? 'Retrying this one needs Pro.'
     : `A retry uses a free run. ${remainingRunCount} left this week.`;
   return {
